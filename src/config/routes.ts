@@ -1,0 +1,30 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The routes of every tab's stack. */
+export type StackParamList = {
+  Home: undefined;
+  Entries: undefined;
+  EntryForm: { kind: 'earning' | 'expense'; entryId?: string };
+};
+
+export type TabName = 'HomeTab' | 'EntriesTab';
+
+export type TabParamList = Record<TabName, NavigatorScreenParams<StackParamList> | undefined>;
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+/** A route whose name ends in "Form" takes the whole screen. */
+export function isTabBarHidden(routeName: string | undefined): boolean {
+  return routeName?.endsWith('Form') ?? false;
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- useNavigation reads its types from this namespace.
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList, TabParamList {}
+  }
+}

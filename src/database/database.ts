@@ -1,0 +1,38 @@
+import type { SqlConnection } from '@/services/sql-connection';
+import { createEventEmitter, type Unsubscribe } from '@/utils/event-emitter';
+import { createTaskQueue } from '@/utils/task-queue';
+
+import { migrateDatabase } from './migrate-database';
+import { runInTransaction } from './transaction';
+
+/** A task uses the connection that it receives. Calling the `Database` from a task deadlocks. */
+export type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
+
+export interface Database {
+  runQuery<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  /** Commits and emits a change event, or rolls back and rejects. */
+  runTransaction<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  subscribeToChanges(listener: () => void): Unsubscribe;
+}
+
+/**
+ * Puts one connection behind a queue. expo-sqlite's own helpers are unsuitable: one has no mutex,
+ * and the other opens a second connection with foreign keys off.
+ */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  await migrateDatabase(connection);
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+
+  const enqueueTask = createTaskQueue();
+  const changes = createEventEmitter();
+
+  return {
+    runQuery: (task) => enqueueTask(() => task(connection)),
+    async runTransaction(task) {
+      const result = await enqueueTask(() => runInTransaction(connection, () => task(connection)));
+      changes.emit();
+      return result;
+    },
+    subscribeToChanges: changes.subscribe,
+  };
+}

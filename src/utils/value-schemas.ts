@@ -1,0 +1,30 @@
+import { z } from 'zod/v3';
+
+import { MAX_AMOUNT_CENTS } from './money';
+import { isStorableText, isWithinLength, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './text';
+
+export function createTextSchema(minLength: number, maxLength: number): z.ZodType<string> {
+  return z.string().superRefine((text, context) => {
+    if (text.trim().length < minLength) {
+      context.addIssue({ code: 'too_small', type: 'string', minimum: minLength, inclusive: true });
+    } else if (!isWithinLength(text, maxLength)) {
+      context.addIssue({ code: 'too_big', type: 'string', maximum: maxLength, inclusive: true });
+    } else if (!isStorableText(text)) {
+      context.addIssue({ code: 'custom', message: 'Text contains U+0000 or a lone surrogate' });
+    }
+  });
+}
+
+/** An optional field may be absent or null. Both parse to null. */
+export function createOptionalSchema<Schema extends z.ZodTypeAny>(
+  schema: Schema,
+): z.ZodDefault<z.ZodNullable<Schema>> {
+  return schema.nullable().default(null);
+}
+
+export const idSchema = z.string().min(1).refine(isStorableText);
+export const calendarDateSchema = z.string().date();
+export const timestampSchema = z.string().datetime({ offset: true, local: true });
+export const amountCentsSchema = z.number().int().positive().max(MAX_AMOUNT_CENTS);
+export const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
+export const noteSchema = createOptionalSchema(createTextSchema(0, MAX_NOTE_LENGTH));
