@@ -1,0 +1,4 @@
+export const home = {
+  netSigns: { profit: 'Profit', zero: 'Break-even', loss: 'Loss' },
+  todayEarnings: "Today's earnings",
+};
