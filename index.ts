@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createDeviceServices } from '@/services/device/create-device-services';
+
+void preventAutoHideAsync();
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,43 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { LocaleProvider } from '@/i18n/LocaleProvider';
+import { ServicesContext } from '@/providers/services-context';
+import { SettingsProvider } from '@/providers/SettingsProvider';
+import type { AppServices } from '@/services/app-services';
+import { FailureScreen } from '@/startup/FailureScreen';
+import { RunningApp } from '@/startup/RunningApp';
+import { startApp, type StartupResult } from '@/startup/start-app';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+
+export function App({ services }: { services: AppServices }): ReactNode {
+  // Null while starting, when the splash screen is showing.
+  const [startup, setStartup] = useState<StartupResult | null>(null);
+
+  useEffect(() => {
+    if (startup === null) void startApp(services).then(setStartup);
+  }, [services, startup]);
+
+  if (startup === null) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={services.appearance.initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <SettingsProvider initialSettings={startup.settings}>
+            <ThemeProvider>
+              <LocaleProvider>
+                {startup.ok ? (
+                  <RunningApp database={startup.database} />
+                ) : (
+                  <FailureScreen failure={startup.failure} onRetry={() => setStartup(null)} />
+                )}
+              </LocaleProvider>
+            </ThemeProvider>
+          </SettingsProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

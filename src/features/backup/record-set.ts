@@ -1,0 +1,19 @@
+import type { z } from 'zod/v3';
+
+import { earningSchema, expenseSchema } from '@/features/entries/schema';
+import { categorySchema, platformSchema } from '@/features/lookups/schema';
+
+/** The record schema of each table. A table comes after the tables that it references. */
+export const RECORD_SCHEMAS = {
+  platforms: platformSchema,
+  categories: categorySchema,
+  earnings: earningSchema,
+  expenses: expenseSchema,
+};
+
+export type TableName = keyof typeof RECORD_SCHEMAS;
+
+export const TABLE_NAMES = Object.keys(RECORD_SCHEMAS) as TableName[];
+
+/** The whole content of the database. */
+export type RecordSet = { [Table in TableName]: z.output<(typeof RECORD_SCHEMAS)[Table]>[] };

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import { useMessages } from '@/i18n/LocaleProvider';
+import { useSelectedMonth } from '@/providers/SelectedMonthProvider';
+import { SPACING } from '@/theme/dimensions';
+import { getMonthRange } from '@/utils/dates';
+
+import { DailyEarningsChart } from './DailyEarningsChart';
+import { EntryList } from './EntryList';
+import { useMonthEntries } from '../hooks/use-month-entries';
+import { buildEntryListItems, type EntryFilter } from '../utils/entry-list-items';
+
+export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
+  const navigation = useNavigation();
+  const messages = useMessages().entries;
+  const query = useMonthEntries(useSelectedMonth().month);
+
+  if (!query.isSuccess) {
+    return (
+      <ScrollArea>
+        <QueryContent query={query} />
+      </ScrollArea>
+    );
+  }
+
+  const { month, entries, days } = query.data;
+  const items = buildEntryListItems(entries, filter);
+  const missingKind = filter === 'all' || entries.length === 0 ? 'earning' : filter;
+
+  return (
+    <EntryList
+      key={month}
+      items={items}
+      ListHeaderComponent={
+        items.length > 0 && filter !== 'expense' ? (
+          <Card style={styles.chartCard}>
+            <DailyEarningsChart range={getMonthRange(month)} days={days} height={52} />
+          </Card>
+        ) : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="wallet"
+          title={entries.length === 0 ? messages.emptyMonth : messages[missingKind].emptyFilter}
+          action={{
+            label: messages[missingKind].add,
+            onPress: () => navigation.navigate('EntryForm', { kind: missingKind }),
+          }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chartCard: { paddingBottom: SPACING.sm },
+});

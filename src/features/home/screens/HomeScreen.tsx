@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollArea } from '@/components/ui/ScrollArea';
+import { AddEntryButtons } from '@/features/entries/components/AddEntryButtons';
+import { MonthStepper } from '@/features/entries/components/MonthStepper';
+import { useHideSplashScreen } from '@/hooks/use-hide-splash-screen';
+import { useMessages } from '@/i18n/LocaleProvider';
+
+import { MonthChartCard } from '../components/MonthChartCard';
+import { NetBalanceCard } from '../components/NetBalanceCard';
+import { TodayCard } from '../components/TodayCard';
+import { useHomeOverview } from '../hooks/use-home-overview';
+
+export function HomeScreen(): ReactNode {
+  const { common } = useMessages();
+  const query = useHomeOverview();
+  useHideSplashScreen(!query.isPending);
+
+  return (
+    <Screen
+      isTabRoot
+      title={common.appName}
+      accessory={<MonthStepper />}
+      footer={<AddEntryButtons />}
+    >
+      <ScrollArea>
+        <QueryContent query={query}>
+          {({ range, days, todayEarningsCents }) => (
+            <>
+              <NetBalanceCard days={days} />
+              <TodayCard earningsCents={todayEarningsCents} />
+              <MonthChartCard range={range} days={days} />
+            </>
+          )}
+        </QueryContent>
+      </ScrollArea>
+    </Screen>
+  );
+}

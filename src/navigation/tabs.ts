@@ -1,0 +1,28 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { StackParamList, TabName } from '@/config/routes';
+import type { Messages } from '@/i18n/messages/en';
+
+interface TabDefinition {
+  name: TabName;
+  rootScreen: keyof StackParamList;
+  labelKey: keyof Messages['common']['tabs'];
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+export const TABS: readonly TabDefinition[] = [
+  {
+    name: 'HomeTab',
+    rootScreen: 'Home',
+    labelKey: 'home',
+    icon: 'home-outline',
+    activeIcon: 'home',
+  },
+  {
+    name: 'EntriesTab',
+    rootScreen: 'Entries',
+    labelKey: 'entries',
+    icon: 'list-outline',
+    activeIcon: 'list',
+  },
+];

@@ -1,0 +1,38 @@
+import { ICON_FONT_ASSETS } from '@/components/ui/Icon';
+import type { Settings } from '@/config/settings';
+import { openDatabase, type Database } from '@/database/database';
+import { NewerDatabaseError } from '@/database/migrate-database';
+import { seedCategories } from '@/features/lookups/seed-categories';
+import { getMessages } from '@/i18n/catalogs';
+import { createDefaultSettings, loadSettings } from '@/providers/settings-storage';
+import type { AppServices } from '@/services/app-services';
+import { FONT_ASSETS } from '@/theme/typography';
+
+export type StartupResult = { settings: Settings } & (
+  { ok: true; database: Database } | { ok: false; failure: 'startup' | 'newerDatabase' }
+);
+
+/** Never rejects. A failure still carries settings, for the language and theme of its screen. */
+export async function startApp(services: AppServices): Promise<StartupResult> {
+  const defaultSettings = createDefaultSettings(services.getDeviceLocale());
+  const settingsPromise = loadSettings(services.storage, defaultSettings);
+  const databasePromise = services.openConnection().then(openDatabase);
+  const fontsPromise = services.appearance.loadFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+
+  try {
+    const [settings, database] = await Promise.all([
+      settingsPromise,
+      databasePromise,
+      fontsPromise,
+    ]);
+    await seedCategories(database, services, getMessages(settings.locale).lookups.seedNames);
+    return { ok: true, settings, database };
+  } catch (error) {
+    const [settingsResult] = await Promise.allSettled([settingsPromise, fontsPromise]);
+    return {
+      ok: false,
+      settings: settingsResult.status === 'fulfilled' ? settingsResult.value : defaultSettings,
+      failure: error instanceof NewerDatabaseError ? 'newerDatabase' : 'startup',
+    };
+  }
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { SEED_KEYS } from '@/features/lookups/schema';
+import { lookups } from '@/i18n/messages/en/lookups';
+
+/** A Saturday. */
+export const TODAY = '2027-01-23';
+export const NOW = `${TODAY}T14:00:00`;
+
+const CREATED_AT = '2027-01-01T12:00:00.000Z';
+
+export function buildPlatform(overrides = {}) {
+  return {
+    id: 'uber',
+    name: 'Uber',
+    archived: false,
+    colorIndex: 0,
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildCategory(overrides = {}) {
+  return {
+    id: 'tolls',
+    name: 'Tolls',
+    archived: false,
+    colorIndex: 0,
+    seedKey: null,
+    ...overrides,
+  };
+}
+
+/** The id of each category is its seed key. */
+export function buildSeedCategories() {
+  return SEED_KEYS.map((seedKey, colorIndex) =>
+    buildCategory({ id: seedKey, name: lookups.seedNames[seedKey], colorIndex, seedKey }),
+  );
+}
+
+function buildEntryFields() {
+  return {
+    id: randomUUID(),
+    amountCents: 1_000,
+    date: TODAY,
+    note: null,
+    createdAt: CREATED_AT,
+    updatedAt: CREATED_AT,
+  };
+}
+
+export function buildEarning(overrides = {}) {
+  return { ...buildEntryFields(), platformId: 'uber', ...overrides };
+}
+
+export function buildExpense(overrides = {}) {
+  return {
+    ...buildEntryFields(),
+    categoryId: 'fuel',
+    vehicleId: null,
+    recurringExpenseId: null,
+    ...overrides,
+  };
+}
+
+export function buildEntry(overrides = {}) {
+  return {
+    ...buildEntryFields(),
+    kind: 'earning',
+    lookupId: 'uber',
+    vehicleId: null,
+    recurringExpenseId: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,21 @@
+import { openDatabase } from '@/database/database';
+import { insertRecords } from '@/features/backup/repository';
+
+import { buildPlatform, buildSeedCategories } from './builders';
+import { MemoryConnection } from './fakes/sql-connection';
+
+/** Unless `records` overrides them, the database has the platform "Uber" and the seed categories. */
+export async function createTestDatabase(records = {}) {
+  const connection = await MemoryConnection.openConnection();
+  const database = await openDatabase(connection);
+  await insertRecords(connection, {
+    platforms: [buildPlatform()],
+    categories: buildSeedCategories(),
+    ...records,
+  });
+  return { connection, database, listRows: (table) => listRows(connection, table) };
+}
+
+export function listRows(connection, table) {
+  return connection.selectRows(`SELECT * FROM ${table} ORDER BY rowid`);
+}
