@@ -1,0 +1,45 @@
+import { loadAsync } from 'expo-font';
+
+import type { AppServices } from '@/services/app-services';
+import { portableServices } from '@/services/device/portable-services';
+
+import { PreviewDatePicker } from './PreviewDatePicker';
+import { seedEmptyDatabase } from './sample-data/seed-database';
+
+// A browser reports a region but no currency.
+const CURRENCIES_BY_REGION: Record<string, string> = {
+  BR: 'BRL',
+  ES: 'EUR',
+  GB: 'GBP',
+  MX: 'MXN',
+  PT: 'EUR',
+};
+
+export function createPreviewServices(parameters: URLSearchParams): AppServices {
+  const seedName = parameters.get('seed');
+
+  return {
+    ...portableServices,
+    async openConnection() {
+      const connection = await portableServices.openConnection();
+      // Each page access is slow in the browser's file system, so pages are large and cached.
+      await connection.execAsync('PRAGMA page_size = 32768; PRAGMA cache_size = -65536');
+      if (seedName) await seedEmptyDatabase(connection, seedName);
+      return connection;
+    },
+    getDeviceLocale() {
+      const locale = portableServices.getDeviceLocale();
+      return { ...locale, currencyCode: CURRENCIES_BY_REGION[locale.regionCode ?? ''] ?? null };
+    },
+    appearance: {
+      initialWindowMetrics: null,
+      loadFonts: loadAsync,
+      applyTheme(_preference, backgroundColor) {
+        document.documentElement.style.backgroundColor = backgroundColor;
+      },
+      // The preview has no splash screen.
+      hideSplashScreen() {},
+    },
+    DatePicker: PreviewDatePicker,
+  };
+}
