@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { BUCKET_KEYS } from '@/features/allocation/schema';
 import { SEED_KEYS } from '@/features/lookups/schema';
 import { lookups } from '@/i18n/messages/en/lookups';
 
@@ -72,4 +73,53 @@ export function buildEntry(overrides = {}) {
     recurringExpenseId: null,
     ...overrides,
   };
+}
+
+export function buildVehicle(overrides = {}) {
+  return {
+    id: 'honda',
+    name: 'Honda CG 160',
+    type: 'motorcycle',
+    odometerKm: 10_000,
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}
+
+export function buildServiceRecord(overrides = {}) {
+  return {
+    id: randomUUID(),
+    vehicleId: 'honda',
+    date: TODAY,
+    odometerKm: 9_000,
+    serviceType: 'Rear tire',
+    costCents: 8_000,
+    workshop: null,
+    note: null,
+    expenseId: null,
+    ...overrides,
+  };
+}
+
+/** By default, the notification time is 09:00 on 2027-02-07. */
+export function buildReminder(overrides = {}) {
+  return {
+    id: 'oil',
+    vehicleId: 'honda',
+    title: 'Oil change',
+    dueDate: '2027-02-10',
+    dueOdometerKm: null,
+    notifyDaysBefore: 3,
+    repeatMonths: null,
+    repeatKm: null,
+    status: 'pending',
+    notificationId: null,
+    notifiedAt: null,
+    completedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildBuckets(percents = [25, 10, 5, 5, 10, 45]) {
+  return BUCKET_KEYS.map((key, order) => ({ key, percent: percents[order], order }));
 }

@@ -23,6 +23,26 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
+      .notification {
+        position: fixed;
+        inset: 8px 8px auto;
+        z-index: 10000;
+        padding: 12px 16px;
+        border: 0;
+        border-radius: 18px;
+        background: #2c2c2e;
+        color: #fff;
+        font: 14px/20px system-ui;
+        text-align: left;
+        white-space: pre-line;
+      }
+      .notification::first-line {
+        font-weight: 700;
+      }
       @media (min-width: 600px) and (pointer: fine) {
         html {
           width: 390px;

@@ -10,6 +10,7 @@ import {
 
 import { createLedgerBuilder } from './ledger-builder';
 import { createRandom } from './random';
+import { generateSampleVehicle, SAMPLE_VEHICLE_ID } from './sample-vehicle';
 
 // Monday is the day off, and demand peaks on Friday and Saturday.
 const DEMAND_BY_WEEKDAY = [0, 0.8, 0.9, 1, 1.4, 1.5, 0.8];
@@ -40,10 +41,10 @@ export function generateSampleRecords(
     addEarning('Uber', buildFields(6_000, 10_500, random.pickItem(RIDE_NOTES)));
     addEarning('DoorDash', buildFields(2_500, 5_500, random.pickItem(DELIVERY_NOTES)));
     if (random.getInteger(1, 3) === 1) addEarning('Lyft', buildFields(2_000, 5_000));
-    addExpense('fuel', buildFields(1_600, 2_600));
+    addExpense('fuel', buildFields(1_600, 2_600), SAMPLE_VEHICLE_ID);
     if (random.getInteger(1, 2) === 1) addExpense('food', buildFields(700, 1_300));
     if (getDayOfMonth(date) % 9 === 0) addExpense('fees', buildFields(300, 900, 'Parking'));
   }
 
-  return records;
+  return { ...records, ...generateSampleVehicle(today) };
 }

@@ -1,14 +1,23 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CalendarDate } from '@/utils/dates';
+
 /** The routes of every tab's stack. */
 export type StackParamList = {
   Home: undefined;
   Entries: undefined;
-  EntryForm: { kind: 'earning' | 'expense'; entryId?: string };
+  EntryForm: { kind: 'earning' | 'expense'; entryId?: string; date?: CalendarDate };
+  Allocation: undefined;
+  AllocationForm: undefined;
+  VehicleList: undefined;
+  VehicleDetail: { vehicleId: string };
+  VehicleForm: { vehicleId?: string };
+  ServiceForm: { vehicleId: string; recordId?: string; serviceType?: string; odometerKm?: number };
+  ReminderForm: { vehicleId: string; reminderId?: string };
 };
 
-export type TabName = 'HomeTab' | 'EntriesTab';
+export type TabName = 'HomeTab' | 'EntriesTab' | 'AllocationTab' | 'VehicleTab';
 
 export type TabParamList = Record<TabName, NavigatorScreenParams<StackParamList> | undefined>;
 

@@ -59,6 +59,16 @@ it('emits no change event after a rollback', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
+it('emits no change event when a transaction changes no row', async () => {
+  const { database } = await createTestDatabase();
+  const listener = jest.fn();
+  database.subscribeToChanges(listener);
+
+  await database.runTransaction((connection) => connection.execAsync('DELETE FROM earnings'));
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 it('enforces foreign keys', async () => {
   const { connection } = await createTestDatabase();
 

@@ -10,7 +10,7 @@ export type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result
 
 export interface Database {
   runQuery<Result>(task: DatabaseTask<Result>): Promise<Result>;
-  /** Commits and emits a change event, or rolls back and rejects. */
+  /** Commits, and emits a change event if a row changed. On failure, rolls back and rejects. */
   runTransaction<Result>(task: DatabaseTask<Result>): Promise<Result>;
   subscribeToChanges(listener: () => void): Unsubscribe;
 }
@@ -28,11 +28,25 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
 
   return {
     runQuery: (task) => enqueueTask(() => task(connection)),
-    async runTransaction(task) {
-      const result = await enqueueTask(() => runInTransaction(connection, () => task(connection)));
-      changes.emit();
-      return result;
-    },
+    runTransaction: (task) =>
+      enqueueTask(async () => {
+        const previousChangeCount = await countChangedRows(connection);
+        const { result, changeCount } = await runInTransaction(connection, async () => ({
+          result: await task(connection),
+          changeCount: await countChangedRows(connection),
+        }));
+        if (changeCount !== previousChangeCount) changes.emit();
+        return result;
+      }),
     subscribeToChanges: changes.subscribe,
   };
+}
+
+/** Counts the rows that the connection has inserted, updated or deleted since it opened. */
+async function countChangedRows(connection: SqlConnection): Promise<number> {
+  const row = await connection.getFirstAsync<{ rowCount: number }>(
+    'SELECT total_changes() AS rowCount',
+    [],
+  );
+  return row?.rowCount ?? 0;
 }

@@ -1,4 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
@@ -6,8 +11,8 @@ import { useMessages } from '@/i18n/LocaleProvider';
 import { useFeedback } from '@/providers/FeedbackProvider';
 
 interface DiscardGuard {
-  /** Goes back without asking, after a save or a deletion. */
-  closeForm: () => void;
+  /** Leaves without asking, after a save or a deletion. `action` defaults to going back. */
+  closeForm: (action?: NavigationAction) => void;
 }
 
 export function useConfirmDiscard(): () => Promise<boolean> {
@@ -29,9 +34,9 @@ export function useDiscardGuard<Input extends FieldValues, Output>(
     if (isClosingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  function closeForm(): void {
+  function closeForm(action?: NavigationAction): void {
     isClosingRef.current = true;
-    navigation.goBack();
+    navigation.dispatch(action ?? CommonActions.goBack());
   }
 
   return { closeForm };

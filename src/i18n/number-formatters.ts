@@ -5,8 +5,10 @@ export interface NumberFormatters {
   /** Groups digits and rounds to one decimal at most. */
   formatNumber: (value: number) => string;
   formatPercent: (percent: number) => string;
-  /** Rounds to a whole number of `distanceUnit`; null gives an empty string. */
-  formatDistanceValue: (distanceKm: number | null) => string;
+  /** Returns the editable text of a distance field; null gives an empty field. */
+  formatDistanceInput: (distanceKm: number | null) => string;
+  /** Rounds to a whole number of `distanceUnit`. */
+  formatDistanceValue: (distanceKm: number) => string;
   /** Like `formatDistanceValue`, followed by the unit. */
   formatDistance: (distanceKm: number) => string;
 }
@@ -20,15 +22,20 @@ export function createNumberFormatters(
     numberingSystem: 'latn',
   });
 
-  function formatDistanceValue(distanceKm: number | null): string {
-    if (distanceKm === null) return '';
-    return format.format(Math.round(convertFromKm(distanceKm, distanceUnit)));
+  function roundDistance(distanceKm: number): number {
+    return Math.round(convertFromKm(distanceKm, distanceUnit));
+  }
+
+  function formatDistanceValue(distanceKm: number): string {
+    return format.format(roundDistance(distanceKm));
   }
 
   return {
     distanceUnit,
     formatNumber: (value) => format.format(value),
     formatPercent: (percent) => `${format.format(percent)}%`,
+    formatDistanceInput: (distanceKm) =>
+      distanceKm === null ? '' : String(roundDistance(distanceKm)),
     formatDistanceValue,
     formatDistance: (distanceKm) => `${formatDistanceValue(distanceKm)}\u00a0${distanceUnit}`,
   };

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { TabParamList } from '@/config/routes';
 import { useActiveColorScheme, useColors } from '@/theme/ThemeProvider';
 
+import { AppEffects } from './AppEffects';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
@@ -12,6 +13,7 @@ import { TabStack } from './TabStack';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function AppNavigator(): ReactNode {
+  const [isReady, setIsReady] = useState(false);
   const { background } = useColors();
   const isDark = useActiveColorScheme() === 'dark';
   const theme: Theme = {
@@ -21,7 +23,11 @@ export function AppNavigator(): ReactNode {
   };
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}
@@ -32,6 +38,7 @@ export function AppNavigator(): ReactNode {
           </Tab.Screen>
         ))}
       </Tab.Navigator>
+      {isReady && <AppEffects />}
     </NavigationContainer>
   );
 }

@@ -25,4 +25,18 @@ export const TABS: readonly TabDefinition[] = [
     icon: 'list-outline',
     activeIcon: 'list',
   },
+  {
+    name: 'AllocationTab',
+    rootScreen: 'Allocation',
+    labelKey: 'allocation',
+    icon: 'pie-chart-outline',
+    activeIcon: 'pie-chart',
+  },
+  {
+    name: 'VehicleTab',
+    rootScreen: 'VehicleList',
+    labelKey: 'vehicle',
+    icon: 'speedometer-outline',
+    activeIcon: 'speedometer',
+  },
 ];

@@ -6,6 +6,8 @@ import type { Unsubscribe } from '@/utils/event-emitter';
 
 import type { DatePickerProps } from './date-picker';
 import type { KeyValueStorage } from './key-value-storage';
+import type { Links } from './links';
+import type { Notifier } from './notifier';
 import type { SqlConnection } from './sql-connection';
 
 export interface DeviceLocale {
@@ -36,5 +38,7 @@ export interface AppServices {
   getDeviceLocale: () => DeviceLocale;
   subscribeToForeground: (listener: () => void) => Unsubscribe;
   appearance: NativeAppearance;
+  links: Links;
+  notifier: Notifier;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Database } from '@/database/database';
+import { NotificationsProvider } from '@/features/vehicles/notifications/NotificationsProvider';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { DatabaseProvider } from '@/providers/DatabaseProvider';
 import { FeedbackProvider } from '@/providers/FeedbackProvider';
@@ -17,7 +18,9 @@ export function RunningApp({ database }: { database: Database }): ReactNode {
         <TodayProvider>
           <SelectedMonthProvider>
             <FeedbackProvider>
-              <AppNavigator />
+              <NotificationsProvider>
+                <AppNavigator />
+              </NotificationsProvider>
             </FeedbackProvider>
           </SelectedMonthProvider>
         </TodayProvider>

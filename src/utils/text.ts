@@ -1,4 +1,5 @@
 export const MAX_NAME_LENGTH = 40;
+export const MAX_TITLE_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 200;
 
 /** Folds case, accents and whitespace. SQLite's NOCASE, LIKE and lower() fold ASCII only. */

@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { MAX_AMOUNT_CENTS } from './money';
 import { isStorableText, isWithinLength, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './text';
 
-export function createTextSchema(minLength: number, maxLength: number): z.ZodType<string> {
+function createTextSchema(minLength: number, maxLength: number): z.ZodType<string> {
   return z.string().superRefine((text, context) => {
     if (text.trim().length < minLength) {
       context.addIssue({ code: 'too_small', type: 'string', minimum: minLength, inclusive: true });
@@ -27,4 +27,6 @@ export const calendarDateSchema = z.string().date();
 export const timestampSchema = z.string().datetime({ offset: true, local: true });
 export const amountCentsSchema = z.number().int().positive().max(MAX_AMOUNT_CENTS);
 export const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
+/** Accepts longer text than the forms do, because a backup may come from another program. */
+export const titleSchema = createTextSchema(1, MAX_NOTE_LENGTH);
 export const noteSchema = createOptionalSchema(createTextSchema(0, MAX_NOTE_LENGTH));

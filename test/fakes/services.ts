@@ -5,6 +5,7 @@ import { createEventEmitter } from '@/utils/event-emitter';
 
 import { FakeClock } from './clock';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeNotifier } from './notifier';
 import { FakeStorage } from './storage';
 import { NOW } from '../builders';
 
@@ -15,7 +16,10 @@ export const DEVICE_LOCALES = {
   'de-DE': { languageCode: 'de', regionCode: 'DE', currencyCode: 'EUR' },
 };
 
-export function createFakeServices(connection, { now = NOW, locale = 'en-US' } = {}) {
+export function createFakeServices(
+  connection,
+  { now = NOW, locale = 'en-US', permission = 'granted' } = {},
+) {
   const foregroundEvents = createEventEmitter();
   const clock = new FakeClock(now);
 
@@ -36,6 +40,12 @@ export function createFakeServices(connection, { now = NOW, locale = 'en-US' } =
       applyTheme: jest.fn(),
       hideSplashScreen: jest.fn(),
     },
+    links: {
+      canOpenUrl: jest.fn().mockResolvedValue(true),
+      openUrl: jest.fn().mockResolvedValue(),
+      openSystemSettings: jest.fn().mockResolvedValue(),
+    },
+    notifier: new FakeNotifier(clock, permission),
     DatePicker: FakeDatePicker,
   };
 }

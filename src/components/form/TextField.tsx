@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { Field } from './Field';
 import type { FieldProps } from './field-props';
 import { Input, type InputProps } from './Input';
+import { SuggestionChips } from '../ui/SuggestionChips';
 
-interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output>, InputProps {
+export interface TextFieldProps<Values extends FieldValues, Output>
+  extends FieldProps<Values, Output>, InputProps {
   hint?: string;
+  /** Values that one tap fills in. */
+  suggestions?: readonly string[];
+  /** Another field whose validity depends on this one. */
+  dependentField?: FieldPath<Values>;
   /** Shows the label as the placeholder, which saves a line above the keyboard. */
   isCompact?: boolean;
 }
@@ -16,28 +22,33 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   label,
   hint,
+  suggestions,
+  dependentField,
   isCompact,
   ...inputProps
-}: Props<Values, Output>): ReactNode {
+}: TextFieldProps<Values, Output>): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentField } });
   return (
-    <Field
-      label={isCompact ? undefined : label}
-      hint={hint}
-      errorMessage={fieldState.error?.message}
-    >
-      <Input
-        ref={ref}
-        label={label}
-        placeholder={isCompact ? label : undefined}
-        value={value}
-        onChangeText={onChange}
-        isInvalid={fieldState.invalid}
-        {...inputProps}
-      />
-    </Field>
+    <>
+      <Field
+        label={isCompact ? undefined : label}
+        hint={hint}
+        errorMessage={fieldState.error?.message}
+      >
+        <Input
+          ref={ref}
+          label={label}
+          placeholder={isCompact ? label : undefined}
+          value={value}
+          onChangeText={onChange}
+          isInvalid={fieldState.invalid}
+          {...inputProps}
+        />
+      </Field>
+      {suggestions && <SuggestionChips suggestions={suggestions} onSelect={onChange} />}
+    </>
   );
 }

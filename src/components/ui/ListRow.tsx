@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 
 interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
+  titleVariant?: 'label' | 'metric';
   subtitle?: ReactNode;
   subtitleLineCount?: number;
   leading?: ReactNode;
@@ -23,6 +24,7 @@ interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
 
 export function ListRow({
   title,
+  titleVariant = 'label',
   subtitle,
   subtitleLineCount,
   leading,
@@ -46,7 +48,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant="label">{title}</Text>
+        <Text variant={titleVariant}>{title}</Text>
         {Boolean(subtitle) && (
           <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}

@@ -1,14 +1,21 @@
 import type { z } from 'zod/v3';
 
+import { bucketSchema } from '@/features/allocation/schema';
 import { earningSchema, expenseSchema } from '@/features/entries/schema';
 import { categorySchema, platformSchema } from '@/features/lookups/schema';
+import { serviceRecordSchema } from '@/features/maintenance/schema';
+import { reminderSchema, vehicleSchema } from '@/features/vehicles/schema';
 
 /** The record schema of each table. A table comes after the tables that it references. */
 export const RECORD_SCHEMAS = {
   platforms: platformSchema,
   categories: categorySchema,
+  vehicles: vehicleSchema,
   earnings: earningSchema,
   expenses: expenseSchema,
+  buckets: bucketSchema,
+  serviceRecords: serviceRecordSchema,
+  reminders: reminderSchema,
 };
 
 export type TableName = keyof typeof RECORD_SCHEMAS;

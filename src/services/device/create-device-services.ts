@@ -4,12 +4,16 @@ import type { AppServices } from '../app-services';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { deviceAppearance } from './appearance';
 import { IosDatePicker } from './IosDatePicker';
+import { createDeviceLinks } from './links';
+import { createDeviceNotifier } from './notifier';
 import { portableServices } from './portable-services';
 
 export function createDeviceServices(): AppServices {
   return {
     ...portableServices,
     appearance: deviceAppearance,
+    links: createDeviceLinks(),
+    notifier: createDeviceNotifier(portableServices.storage),
     DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
   };
 }

@@ -10,7 +10,7 @@ import { useEntryFormData } from '../hooks/use-entry-form-data';
 import { LOOKUP_KINDS } from '../schema';
 
 export function EntryFormScreen({ route }: ScreenProps<'EntryForm'>): ReactNode {
-  const { kind, entryId } = route.params;
+  const { kind, entryId, date } = route.params;
   const { newTitle, editTitle } = useMessages().entries[kind];
   const lookupsQuery = useLookups(LOOKUP_KINDS[kind]);
   const formDataQuery = useEntryFormData(kind, entryId);
@@ -20,7 +20,15 @@ export function EntryFormScreen({ route }: ScreenProps<'EntryForm'>): ReactNode 
     <QueryScreen title={title} query={formDataQuery}>
       {(formData) => (
         <QueryScreen title={title} query={lookupsQuery}>
-          {(lookups) => <EntryForm title={title} kind={kind} lookups={lookups} {...formData} />}
+          {(lookups) => (
+            <EntryForm
+              title={title}
+              kind={kind}
+              initialDate={date}
+              lookups={lookups}
+              {...formData}
+            />
+          )}
         </QueryScreen>
       )}
     </QueryScreen>

@@ -2,28 +2,39 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { listDailyTotals } from '@/features/entries/repository';
 import { getEarningsOnDate, type DailyTotals } from '@/features/entries/utils/totals';
+import { listOpenReminders } from '@/features/vehicles/reminder-repository';
+import type { ReminderDetails } from '@/features/vehicles/schema';
+import { sortByUrgency } from '@/features/vehicles/utils/reminder-urgency';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSelectedMonth } from '@/providers/SelectedMonthProvider';
-import { useToday } from '@/providers/TodayProvider';
+import { useClockDate, useToday } from '@/providers/TodayProvider';
 import { getMonthRange, type DateRange } from '@/utils/dates';
 
 interface HomeOverview {
   range: DateRange;
   days: DailyTotals[];
   todayEarningsCents: number;
+  nextReminder: ReminderDetails | undefined;
 }
 
 export function useHomeOverview(): UseQueryResult<HomeOverview> {
   const { month, currentMonth } = useSelectedMonth();
   const today = useToday();
+  const clockDate = useClockDate();
 
-  return useDatabaseQuery(['homeOverview', month, today], async (connection) => {
+  return useDatabaseQuery(['homeOverview', month, today, clockDate], async (connection) => {
     const range = getMonthRange(month);
     const days = await listDailyTotals(connection, range);
     const daysWithToday =
       month === currentMonth
         ? days
         : await listDailyTotals(connection, { startDate: today, endDate: today });
-    return { range, days, todayEarningsCents: getEarningsOnDate(daysWithToday, today) };
+    const [nextReminder] = sortByUrgency(await listOpenReminders(connection), clockDate);
+    return {
+      range,
+      days,
+      todayEarningsCents: getEarningsOnDate(daysWithToday, today),
+      nextReminder,
+    };
   });
 }

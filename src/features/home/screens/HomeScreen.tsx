@@ -10,6 +10,7 @@ import { useMessages } from '@/i18n/LocaleProvider';
 
 import { MonthChartCard } from '../components/MonthChartCard';
 import { NetBalanceCard } from '../components/NetBalanceCard';
+import { NextReminderCard } from '../components/NextReminderCard';
 import { TodayCard } from '../components/TodayCard';
 import { useHomeOverview } from '../hooks/use-home-overview';
 
@@ -27,10 +28,11 @@ export function HomeScreen(): ReactNode {
     >
       <ScrollArea>
         <QueryContent query={query}>
-          {({ range, days, todayEarningsCents }) => (
+          {({ range, days, todayEarningsCents, nextReminder }) => (
             <>
               <NetBalanceCard days={days} />
               <TodayCard earningsCents={todayEarningsCents} />
+              <NextReminderCard reminder={nextReminder} />
               <MonthChartCard range={range} days={days} />
             </>
           )}

@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import type { FieldProps } from '@/components/form/field-props';
+import { TileGroup } from '@/components/form/TileGroup';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useMessages } from '@/i18n/LocaleProvider';
-import { SPACING } from '@/theme/dimensions';
 
 import type { Lookup, LookupKind } from '../schema';
 import { AddLookupSheet } from './AddLookupSheet';
-import { LookupTile } from './LookupTile';
+import { LookupAvatar } from './LookupAvatar';
 
 interface Props<Input extends FieldValues, Output> extends Omit<
   FieldProps<Input, Output>,
@@ -19,6 +18,7 @@ interface Props<Input extends FieldValues, Output> extends Omit<
 > {
   kind: LookupKind;
   lookups: readonly Lookup[];
+  onSelect?: (lookupId: string) => void;
 }
 
 /** Picks a platform or a category, or adds one inline. */
@@ -27,32 +27,33 @@ export function LookupField<Input extends FieldValues, Output>({
   name,
   kind,
   lookups,
+  onSelect,
 }: Props<Input, Output>): ReactNode {
-  const messages = useMessages();
+  const { label, add } = useMessages().lookups[kind];
   const { field, fieldState } = useController({ control, name });
   // An existing record keeps its archived lookup as a choice.
   const [initialId] = useState<string>(field.value);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const { label, add } = messages.lookups[kind];
   const addAction = { label: add, onPress: () => setIsSheetOpen(true) };
   const choices = lookups.filter((lookup) => !lookup.archived || lookup.id === initialId);
+  const options = choices.map((lookup) => ({
+    value: lookup.id,
+    label: lookup.name,
+    icon: <LookupAvatar lookup={lookup} size="small" />,
+  }));
+
+  function handleChange(lookupId: string): void {
+    field.onChange(lookupId);
+    onSelect?.(lookupId);
+  }
 
   return (
     <>
-      <SectionHeader title={label} action={choices.length > 0 ? addAction : undefined} />
+      <SectionHeader title={label} action={options.length > 0 ? addAction : undefined} />
       <Field errorMessage={fieldState.error?.message}>
-        {choices.length > 0 ? (
-          <View role="radiogroup" aria-label={label} style={styles.tiles}>
-            {choices.map((lookup) => (
-              <LookupTile
-                key={lookup.id}
-                lookup={lookup}
-                isSelected={lookup.id === field.value}
-                onPress={() => field.onChange(lookup.id)}
-              />
-            ))}
-          </View>
+        {options.length > 0 ? (
+          <TileGroup label={label} options={options} value={field.value} onChange={handleChange} />
         ) : (
           <Button variant="secondary" size="medium" {...addAction} />
         )}
@@ -61,14 +62,10 @@ export function LookupField<Input extends FieldValues, Output>({
         <AddLookupSheet
           kind={kind}
           activeLookups={choices}
-          onAdded={field.onChange}
+          onAdded={handleChange}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-});

@@ -12,6 +12,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
+  edit: 'Edit',
   ok: 'OK',
   retry: 'Retry',
   save: 'Save',
@@ -24,8 +25,14 @@ export const common = {
   yesterday: 'Yesterday',
   otherDate: 'Other date',
   chooseDate: 'Choose a date',
+  noDate: 'No date',
+  clearDate: 'Clear the date',
+  decrease: (label: string): string => `Decrease ${label}`,
+  increase: (label: string): string => `Increase ${label}`,
+  deleteTitle: (name: string): string => `Delete ${name}?`,
   chartSummary: (title: string, total: string, highest: string): string =>
     `${title}. Total: ${total}. Highest: ${highest}.`,
+  linkFailed: "Couldn't open link.",
   writeFailed: "Couldn't save. Check your phone's free space and try again.",
   readFailure: { title: "Couldn't load your records", message: 'They are still on this phone.' },
   discardDialog: {

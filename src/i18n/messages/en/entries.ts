@@ -21,6 +21,8 @@ export const entries = {
     deleted: 'Expense deleted',
     emptyFilter: 'No expenses this month.',
   },
+  vehicle: 'Vehicle',
+  noVehicle: 'No vehicle',
   saveAndAddAnother: 'Save and add another',
   deleteMessage: (amount: string): string => `${amount} will be taken out of your totals.`,
   filterLabel: 'Show',

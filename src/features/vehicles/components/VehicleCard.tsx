@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SpacedRow } from '@/components/ui/SpacedRow';
+import { TextButton } from '@/components/ui/TextButton';
+import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
+import { joinDetails } from '@/utils/text';
+
+import { NextReminderRow } from './NextReminderRow';
+import { VEHICLE_ICONS } from './vehicle-icons';
+import type { VehicleOverview } from '../hooks/use-vehicle-overviews';
+
+export function VehicleCard({ vehicle, nextReminder }: VehicleOverview): ReactNode {
+  const navigation = useNavigation();
+  const { common, maintenance, reminders, vehicles } = useMessages();
+  const { formatDistance } = useFormatters();
+  const routeParams = { vehicleId: vehicle.id };
+
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon={VEHICLE_ICONS[vehicle.type]} color="seriesBlue" size="large" />}
+        title={vehicle.name}
+        titleVariant="metric"
+        subtitle={joinDetails(vehicles.types[vehicle.type], formatDistance(vehicle.odometerKm))}
+        trailingIcon="chevron-forward"
+        onPress={() => navigation.navigate('VehicleDetail', routeParams)}
+      />
+      {nextReminder ? (
+        <NextReminderRow reminder={nextReminder} />
+      ) : (
+        <ListRow
+          leading={<IconTile icon="construct" color="textMuted" />}
+          title={reminders.empty}
+          subtitle={reminders.emptyHint}
+          trailingIcon="add"
+          onPress={() => navigation.navigate('ReminderForm', routeParams)}
+        />
+      )}
+      <SpacedRow>
+        <TextButton
+          icon="add-circle-outline"
+          label={maintenance.add}
+          onPress={() => navigation.navigate('ServiceForm', routeParams)}
+        />
+        <TextButton
+          icon="create-outline"
+          label={common.edit}
+          onPress={() => navigation.navigate('VehicleForm', routeParams)}
+        />
+      </SpacedRow>
+    </ListCard>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import type { ScreenProps } from '@/config/routes';
+import { useSnapshotQuery } from '@/hooks/use-database-query';
+import { useMessages } from '@/i18n/LocaleProvider';
+
+import { VehicleForm } from '../components/VehicleForm';
+import { findVehicle } from '../vehicle-repository';
+
+export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactNode {
+  const { vehicleId } = route.params;
+  const { vehicles } = useMessages();
+  const query = useSnapshotQuery(async (connection) =>
+    vehicleId ? findVehicle(connection, vehicleId) : null,
+  );
+  const title = vehicleId ? vehicles.editTitle : vehicles.newTitle;
+
+  return (
+    <QueryScreen title={title} query={query}>
+      {(vehicle) => <VehicleForm title={title} vehicle={vehicle} />}
+    </QueryScreen>
+  );
+}

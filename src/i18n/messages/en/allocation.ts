@@ -1,0 +1,22 @@
+export const allocation = {
+  buckets: {
+    fuel: 'Fuel',
+    maintenance: 'Maintenance',
+    pension: 'Pension',
+    vacation: 'Vacation',
+    savings: 'Savings',
+    profit: 'Profit',
+  },
+  earnedOn: (date: string): string => `Earned on ${date}`,
+  noEarnings: 'No earnings on this day',
+  monthTotal: (amount: string, month: string): string => `${amount} in ${month}`,
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  suggestionOnly: 'A suggestion only. Nothing is recorded or moved.',
+  editPercentages: 'Edit percentages',
+  total: 'Total',
+  addToSave: (percent: string): string => `Add ${percent} to save`,
+  removeToSave: (percent: string): string => `Remove ${percent} to save`,
+  resetDefaults: 'Reset defaults',
+  saved: 'Percentages saved',
+};

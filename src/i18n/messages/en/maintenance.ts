@@ -1,0 +1,28 @@
+export const maintenance = {
+  title: 'Service history',
+  empty: { title: 'No services yet', subtitle: 'Log each visit to see what upkeep costs' },
+  lifetimeCost: 'Lifetime cost',
+  serviceCount: 'Services',
+  showOlder: 'Show older services',
+  add: 'Add service',
+  newTitle: 'New service',
+  editTitle: 'Edit service',
+  type: 'Service type',
+  typeRequired: 'Enter the service type, or tap one below.',
+  commonTypes: {
+    motorcycle: ['Oil change', 'Chain', 'Tires', 'Brakes'],
+    car: ['Oil change', 'Tires', 'Brakes', 'Battery'],
+    bicycle: ['Chain', 'Tires', 'Brakes', 'Tune-up'],
+    other: ['Tune-up', 'Tires', 'Brakes', 'Battery'],
+  },
+  cost: 'Cost',
+  workshop: 'Workshop (optional)',
+  addToExpenses: { label: 'Also add to expenses', subtitle: "Counts the cost in that month's net" },
+  linkedExpense: {
+    title: 'Counted in your expenses',
+    subtitle: 'A new cost or date also changes that expense',
+  },
+  saved: 'Service saved',
+  deleteMessage: 'It leaves your service history. Your expenses and odometer stay as they are.',
+  deleted: 'Service deleted',
+};
