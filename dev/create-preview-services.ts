@@ -3,7 +3,8 @@ import { loadAsync } from 'expo-font';
 import type { AppServices } from '@/services/app-services';
 import { portableServices } from '@/services/device/portable-services';
 
-import { previewLinks } from './preview-links';
+import { previewFiles } from './preview-files';
+import { createPreviewLinks } from './preview-links';
 import { createPreviewNotifier } from './preview-notifier';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { seedEmptyDatabase } from './sample-data/seed-database';
@@ -42,7 +43,8 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
       // The preview has no splash screen.
       hideSplashScreen() {},
     },
-    links: previewLinks,
+    files: previewFiles,
+    links: createPreviewLinks(parameters.get('link')),
     notifier: createPreviewNotifier(parameters.get('notifications') === 'denied'),
     DatePicker: PreviewDatePicker,
   };

@@ -1,4 +1,5 @@
 import { expect, test as baseTest, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 /** Drives the preview by role and label. Inactive screens stay in the DOM, and roles skip them. */
 export class AppPage {
@@ -26,6 +27,32 @@ export class AppPage {
 
   async pressButton(name) {
     await this.getControl('button', name).click();
+  }
+
+  async pressDialogButton(name) {
+    await this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Presses a button, and returns the text of the file that it downloads. */
+  async downloadFile(buttonName) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.pressButton(buttonName),
+    ]);
+    return readFile(await download.path(), 'utf8');
+  }
+
+  /** Presses a button, and answers the file chooser that it opens. */
+  async uploadFile(buttonName, text) {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await chooser.setFiles({
+      name: 'backup.txt',
+      mimeType: 'text/plain',
+      buffer: Buffer.from(text),
+    });
   }
 
   async selectOption(name) {

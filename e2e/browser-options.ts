@@ -5,7 +5,7 @@ import path from 'node:path';
 export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8082);
 
 function findChromiumPath(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath = ['chromium', 'chromium-browser']
     .flatMap((name) => directories.map((directory) => path.join(directory, name)))
     .find(existsSync);

@@ -1,4 +1,5 @@
 import { openDatabase } from '@/database/database';
+import { TABLE_NAMES } from '@/features/backup/record-set';
 import { insertRecords } from '@/features/backup/repository';
 
 import { buildPlatform, buildSeedCategories } from './builders';
@@ -14,6 +15,10 @@ export async function createTestDatabase(records = {}) {
     ...records,
   });
   return { connection, database, listRows: (table) => listRows(connection, table) };
+}
+
+export function dumpDatabase(connection) {
+  return Object.fromEntries(TABLE_NAMES.map((table) => [table, listRows(connection, table)]));
 }
 
 export function listRows(connection, table) {

@@ -15,9 +15,15 @@ export type StackParamList = {
   VehicleForm: { vehicleId?: string };
   ServiceForm: { vehicleId: string; recordId?: string; serviceType?: string; odometerKm?: number };
   ReminderForm: { vehicleId: string; reminderId?: string };
+  More: undefined;
+  Settings: undefined;
+  Locale: undefined;
+  Currency: undefined;
+  LookupList: { kind: 'platform' | 'category' };
+  About: undefined;
 };
 
-export type TabName = 'HomeTab' | 'EntriesTab' | 'AllocationTab' | 'VehicleTab';
+export type TabName = 'HomeTab' | 'EntriesTab' | 'AllocationTab' | 'VehicleTab' | 'MoreTab';
 
 export type TabParamList = Record<TabName, NavigatorScreenParams<StackParamList> | undefined>;
 

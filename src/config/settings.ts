@@ -13,13 +13,18 @@ export const MAX_DAY_END_HOUR = 6;
 // Language, optional script, optional region. Intl throws a RangeError on a malformed tag.
 const LOCALE_TAG = /^[a-z]{2,3}(-[a-z]{4})?(-([a-z]{2}|\d{3}))?$/i;
 
+/** Accepts "pt_BR", and drops Unicode extensions such as "-u-mu-celsius". */
+function simplifyLocaleTag(tag: string): string {
+  return tag.replace(/_/g, '-').replace(/-u-.*/, '');
+}
+
 export const settingsSchema = z.object({
   theme: z.enum(THEME_PREFERENCES),
   currency: z
     .string()
     .regex(/^[a-z]{3}$/i)
     .toUpperCase(),
-  locale: z.string().regex(LOCALE_TAG),
+  locale: z.string().transform(simplifyLocaleTag).pipe(z.string().regex(LOCALE_TAG)),
   distanceUnit: z
     .enum(DISTANCE_UNITS)
     .nullish()

@@ -2,6 +2,7 @@ import type { SqlConnection } from '@/services/sql-connection';
 import { createEventEmitter, type Unsubscribe } from '@/utils/event-emitter';
 import { createTaskQueue } from '@/utils/task-queue';
 
+import { getSingleRow } from './get-single-row';
 import { migrateDatabase } from './migrate-database';
 import { runInTransaction } from './transaction';
 
@@ -44,9 +45,9 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
 
 /** Counts the rows that the connection has inserted, updated or deleted since it opened. */
 async function countChangedRows(connection: SqlConnection): Promise<number> {
-  const row = await connection.getFirstAsync<{ rowCount: number }>(
+  const row = await getSingleRow<{ rowCount: number }>(
+    connection,
     'SELECT total_changes() AS rowCount',
-    [],
   );
-  return row?.rowCount ?? 0;
+  return row.rowCount;
 }

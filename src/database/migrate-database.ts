@@ -1,5 +1,6 @@
 import type { SqlConnection } from '@/services/sql-connection';
 
+import { getSingleRow } from './get-single-row';
 import { INITIAL_SCHEMA } from './migrations/001-initial-schema';
 import { runInTransaction } from './transaction';
 
@@ -12,8 +13,8 @@ export async function migrateDatabase(
   connection: SqlConnection,
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<void> {
-  const row = await connection.getFirstAsync<{ user_version: number }>('PRAGMA user_version', []);
-  let version = row?.user_version ?? 0;
+  const row = await getSingleRow<{ user_version: number }>(connection, 'PRAGMA user_version');
+  let version = row.user_version;
   if (version > migrations.length) {
     throw new NewerDatabaseError(
       `user_version ${version} exceeds the latest known version ${migrations.length}`,

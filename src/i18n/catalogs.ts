@@ -1,6 +1,6 @@
 import { en, type Messages } from './messages/en';
 
-const CATALOGS = { en } satisfies Record<string, Messages>;
+export const CATALOGS = { en } satisfies Record<string, Messages>;
 
 export type Language = keyof typeof CATALOGS;
 

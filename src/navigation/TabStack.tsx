@@ -7,8 +7,14 @@ import { AllocationScreen } from '@/features/allocation/screens/AllocationScreen
 import { EntriesScreen } from '@/features/entries/screens/EntriesScreen';
 import { EntryFormScreen } from '@/features/entries/screens/EntryFormScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
+import { LookupListScreen } from '@/features/lookups/screens/LookupListScreen';
 import { ServiceFormScreen } from '@/features/maintenance/screens/ServiceFormScreen';
 import { VehicleDetailScreen } from '@/features/maintenance/screens/VehicleDetailScreen';
+import { MoreScreen } from '@/features/more/screens/MoreScreen';
+import { AboutScreen } from '@/features/settings/screens/AboutScreen';
+import { CurrencyScreen } from '@/features/settings/screens/CurrencyScreen';
+import { LocaleScreen } from '@/features/settings/screens/LocaleScreen';
+import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
 import { ReminderFormScreen } from '@/features/vehicles/screens/ReminderFormScreen';
 import { VehicleFormScreen } from '@/features/vehicles/screens/VehicleFormScreen';
 import { VehicleListScreen } from '@/features/vehicles/screens/VehicleListScreen';
@@ -21,7 +27,12 @@ export function TabStack({ rootScreen }: { rootScreen: keyof StackParamList }): 
     <Stack.Navigator initialRouteName={rootScreen} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" getComponent={() => HomeScreen} />
       <Stack.Screen name="Entries" getComponent={() => EntriesScreen} />
-      <Stack.Screen name="EntryForm" getComponent={() => EntryFormScreen} />
+      {/* Distinct ids let a deep link open above another entry's form instead of replacing it. */}
+      <Stack.Screen
+        name="EntryForm"
+        getComponent={() => EntryFormScreen}
+        getId={({ params }) => params.entryId ?? params.kind}
+      />
       <Stack.Screen name="Allocation" getComponent={() => AllocationScreen} />
       <Stack.Screen name="AllocationForm" getComponent={() => AllocationFormScreen} />
       <Stack.Screen name="VehicleList" getComponent={() => VehicleListScreen} />
@@ -29,6 +40,12 @@ export function TabStack({ rootScreen }: { rootScreen: keyof StackParamList }): 
       <Stack.Screen name="VehicleForm" getComponent={() => VehicleFormScreen} />
       <Stack.Screen name="ServiceForm" getComponent={() => ServiceFormScreen} />
       <Stack.Screen name="ReminderForm" getComponent={() => ReminderFormScreen} />
+      <Stack.Screen name="More" getComponent={() => MoreScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Locale" getComponent={() => LocaleScreen} />
+      <Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
+      <Stack.Screen name="LookupList" getComponent={() => LookupListScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
     </Stack.Navigator>
   );
 }

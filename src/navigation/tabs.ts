@@ -39,4 +39,11 @@ export const TABS: readonly TabDefinition[] = [
     icon: 'speedometer-outline',
     activeIcon: 'speedometer',
   },
+  {
+    name: 'MoreTab',
+    rootScreen: 'More',
+    labelKey: 'more',
+    icon: 'grid-outline',
+    activeIcon: 'grid',
+  },
 ];

@@ -5,6 +5,7 @@ import type { ThemePreference } from '@/config/settings';
 import type { Unsubscribe } from '@/utils/event-emitter';
 
 import type { DatePickerProps } from './date-picker';
+import type { Files } from './files';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Links } from './links';
 import type { Notifier } from './notifier';
@@ -38,6 +39,7 @@ export interface AppServices {
   getDeviceLocale: () => DeviceLocale;
   subscribeToForeground: (listener: () => void) => Unsubscribe;
   appearance: NativeAppearance;
+  files: Files;
   links: Links;
   notifier: Notifier;
   DatePicker: ComponentType<DatePickerProps>;

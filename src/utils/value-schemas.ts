@@ -3,6 +3,9 @@ import { z } from 'zod/v3';
 import { MAX_AMOUNT_CENTS } from './money';
 import { isStorableText, isWithinLength, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './text';
 
+// 1900 to 2999, so that date arithmetic never leaves four-digit years.
+const SUPPORTED_YEAR = /^(19|2\d)/;
+
 function createTextSchema(minLength: number, maxLength: number): z.ZodType<string> {
   return z.string().superRefine((text, context) => {
     if (text.trim().length < minLength) {
@@ -23,8 +26,12 @@ export function createOptionalSchema<Schema extends z.ZodTypeAny>(
 }
 
 export const idSchema = z.string().min(1).refine(isStorableText);
-export const calendarDateSchema = z.string().date();
-export const timestampSchema = z.string().datetime({ offset: true, local: true });
+export const calendarDateSchema = z.string().date().regex(SUPPORTED_YEAR);
+export const timestampSchema = z
+  .string()
+  .datetime({ offset: true, local: true })
+  .regex(SUPPORTED_YEAR)
+  .refine((timestamp) => !Number.isNaN(Date.parse(timestamp)));
 export const amountCentsSchema = z.number().int().positive().max(MAX_AMOUNT_CENTS);
 export const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 /** Accepts longer text than the forms do, because a backup may come from another program. */

@@ -5,6 +5,8 @@ import { createEventEmitter } from '@/utils/event-emitter';
 
 import { FakeClock } from './clock';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeFiles } from './files';
+import { createFakeLinks } from './links';
 import { FakeNotifier } from './notifier';
 import { FakeStorage } from './storage';
 import { NOW } from '../builders';
@@ -18,7 +20,7 @@ export const DEVICE_LOCALES = {
 
 export function createFakeServices(
   connection,
-  { now = NOW, locale = 'en-US', permission = 'granted' } = {},
+  { now = NOW, locale = 'en-US', permission = 'granted', initialUrl } = {},
 ) {
   const foregroundEvents = createEventEmitter();
   const clock = new FakeClock(now);
@@ -40,11 +42,8 @@ export function createFakeServices(
       applyTheme: jest.fn(),
       hideSplashScreen: jest.fn(),
     },
-    links: {
-      canOpenUrl: jest.fn().mockResolvedValue(true),
-      openUrl: jest.fn().mockResolvedValue(),
-      openSystemSettings: jest.fn().mockResolvedValue(),
-    },
+    files: new FakeFiles(),
+    links: createFakeLinks(initialUrl),
     notifier: new FakeNotifier(clock, permission),
     DatePicker: FakeDatePicker,
   };

@@ -5,16 +5,18 @@ import { SPACING } from '@/theme/dimensions';
 import { useColors } from '@/theme/ThemeProvider';
 
 import { useInputStyles } from './use-input-styles';
+import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 export interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
   label: string;
+  icon?: IconName;
   unit?: string;
   isInvalid?: boolean;
 }
 
-export function Input({ label, unit, isInvalid, style, ...props }: InputProps): ReactNode {
+export function Input({ label, icon, unit, isInvalid, style, ...props }: InputProps): ReactNode {
   const inputStyles = useInputStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -27,6 +29,11 @@ export function Input({ label, unit, isInvalid, style, ...props }: InputProps): 
         isInvalid && inputStyles.invalid,
       ]}
     >
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} color="textMuted" size={18} />
+        </View>
+      )}
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
@@ -53,6 +60,7 @@ export function Input({ label, unit, isInvalid, style, ...props }: InputProps): 
 }
 
 const styles = StyleSheet.create({
+  icon: { paddingLeft: SPACING.md, marginRight: -SPACING.xs },
   beforeUnit: { paddingRight: SPACING.xs },
   unit: { paddingRight: SPACING.md },
 });

@@ -114,10 +114,12 @@ CREATE TABLE workLogs (
 ) STRICT;
 
 CREATE VIEW lookups AS
-  SELECT 'platform' AS kind, rowid AS sequence, id, name, normalizedName, archived, colorIndex,
-    NULL AS seedKey
+  SELECT 'platform' AS kind, rowid AS sequence, id, name, archived, colorIndex, NULL AS seedKey,
+    EXISTS (SELECT 1 FROM earnings WHERE platformId = platforms.id) AS isUsed
   FROM platforms
   UNION ALL
-  SELECT 'category', rowid, id, name, normalizedName, archived, colorIndex, seedKey
+  SELECT 'category', rowid, id, name, archived, colorIndex, seedKey,
+    EXISTS (SELECT 1 FROM expenses WHERE categoryId = categories.id)
+      OR EXISTS (SELECT 1 FROM recurringExpenses WHERE categoryId = categories.id)
   FROM categories;
 `;

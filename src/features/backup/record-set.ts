@@ -24,3 +24,18 @@ export const TABLE_NAMES = Object.keys(RECORD_SCHEMAS) as TableName[];
 
 /** The whole content of the database. */
 export type RecordSet = { [Table in TableName]: z.output<(typeof RECORD_SCHEMAS)[Table]>[] };
+
+/** A record of any table. */
+export type Row = Record<string, string | number | boolean | null>;
+
+/** A backup file may omit these lists. */
+export const OPTIONAL_TABLES: readonly TableName[] = [];
+
+export function getPrimaryKey(table: TableName): string {
+  if (table === 'buckets') return 'key';
+  return 'id';
+}
+
+export function collectIds(records: readonly { id: string }[]): ReadonlySet<unknown> {
+  return new Set(records.map((record) => record.id));
+}

@@ -1,12 +1,19 @@
+import { getSingleRow } from '@/database/get-single-row';
 import type { SqlConnection } from '@/services/sql-connection';
+import { sumBy } from '@/utils/numbers';
 import { normalizeText } from '@/utils/text';
 
-import { RECORD_SCHEMAS, TABLE_NAMES, type RecordSet, type TableName } from './record-set';
+import type { ProgressListener } from './backup-format';
+import {
+  RECORD_SCHEMAS,
+  TABLE_NAMES,
+  type RecordSet,
+  type Row,
+  type TableName,
+} from './record-set';
 
 // Small enough that serializing one chunk does not drop frames on a slow phone.
 const CHUNK_SIZE = 2_000;
-
-type Row = Record<string, string | number | boolean | null>;
 
 /** The columns that are rebuilt from another column, and are therefore absent from a backup. */
 export const NORMALIZED_COLUMNS: Partial<Record<TableName, { name: string; source: string }>> = {
@@ -16,12 +23,48 @@ export const NORMALIZED_COLUMNS: Partial<Record<TableName, { name: string; sourc
   expenses: { name: 'normalizedNote', source: 'note' },
 };
 
-/** Calls `onChunkInserted` with the row count of each chunk. */
+export async function countRecords(connection: SqlConnection): Promise<Record<TableName, number>> {
+  const subqueries = TABLE_NAMES.map((table) => `(SELECT count(*) FROM ${table}) AS ${table}`);
+  return getSingleRow(connection, `SELECT ${subqueries.join(', ')}`);
+}
+
+/** SQLite builds the JSON array off the JavaScript thread, and returns it as one string. */
+export async function readTableAsJson(
+  connection: SqlConnection,
+  table: TableName,
+): Promise<string> {
+  const members = Object.keys(RECORD_SCHEMAS[table].shape).map((column) =>
+    column === 'archived'
+      ? `'archived', json(iif(archived, 'true', 'false'))`
+      : `'${column}', "${column}"`,
+  );
+  const { json } = await getSingleRow<{ json: string }>(
+    connection,
+    `SELECT json_group_array(json_object(${members.join(', ')})) AS json
+     FROM (SELECT * FROM ${table} ORDER BY rowid)`,
+  );
+  return json;
+}
+
+export async function replaceAllRecords(
+  connection: SqlConnection,
+  records: RecordSet,
+  onProgress?: ProgressListener,
+): Promise<void> {
+  onProgress?.(0);
+  for (const table of [...TABLE_NAMES].reverse()) {
+    await connection.execAsync(`DELETE FROM ${table}`);
+  }
+  await insertRecords(connection, records, onProgress);
+}
+
 export async function insertRecords(
   connection: SqlConnection,
   records: Partial<RecordSet>,
-  onChunkInserted?: (rowCount: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<void> {
+  const totalCount = sumBy(Object.values(records), (rows) => rows.length);
+  let insertedCount = 0;
   const completeRecords = {
     ...records,
     platforms: records.platforms?.map(assignColorIndex),
@@ -32,7 +75,8 @@ export async function insertRecords(
     for (let offset = 0; offset < rows.length; offset += CHUNK_SIZE) {
       const chunk = rows.slice(offset, offset + CHUNK_SIZE);
       await insertRows(connection, table, chunk);
-      onChunkInserted?.(chunk.length);
+      insertedCount += chunk.length;
+      onProgress?.(insertedCount / totalCount);
     }
   }
 }

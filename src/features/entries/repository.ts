@@ -74,6 +74,18 @@ export async function findLastUsedLookupId(
   return row?.id ?? null;
 }
 
+/** Stops counting at `minimumCount`, so the cost does not grow with the ledger. */
+export async function hasMinimumEntryCount(
+  connection: SqlConnection,
+  minimumCount: number,
+): Promise<boolean> {
+  const row = await connection.getFirstAsync(
+    'SELECT 1 FROM earnings UNION ALL SELECT 1 FROM expenses LIMIT 1 OFFSET ?',
+    [minimumCount - 1],
+  );
+  return row !== null;
+}
+
 export async function upsertEntry(connection: SqlConnection, entry: Entry): Promise<void> {
   const { id, amountCents, date, note, createdAt, updatedAt, lookupId } = entry;
   const normalizedNote = note && normalizeText(note);

@@ -5,6 +5,8 @@ import type { Lookup, LookupKey, LookupKind, SeedKey } from './schema';
 
 const TABLES: Record<LookupKind, string> = { platform: 'platforms', category: 'categories' };
 
+type LookupRow = Omit<Lookup, 'archived' | 'isUsed'> & { archived: 0 | 1; isUsed: 0 | 1 };
+
 export interface NewLookup extends LookupKey {
   name: string;
   createdAt: string;
@@ -13,12 +15,12 @@ export interface NewLookup extends LookupKey {
 
 /** Includes archived lookups, in the order of their creation. */
 export async function listLookups(connection: SqlConnection, kind: LookupKind): Promise<Lookup[]> {
-  const rows = await connection.getAllAsync<Omit<Lookup, 'archived'> & { archived: number }>(
-    `SELECT kind, id, name, archived, colorIndex, seedKey FROM lookups
+  const rows = await connection.getAllAsync<LookupRow>(
+    `SELECT kind, id, name, archived, colorIndex, seedKey, isUsed FROM lookups
      WHERE kind = ? ORDER BY sequence`,
     [kind],
   );
-  return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
+  return rows.map((row) => ({ ...row, archived: row.archived === 1, isUsed: row.isUsed === 1 }));
 }
 
 /** Returns the id of the lookup with this name, which it restores or inserts as needed. */
@@ -44,6 +46,29 @@ export async function setLookupArchived(
     Number(archived),
     id,
   ]);
+}
+
+/** Returns false, with nothing changed, when another lookup of this kind has that name. */
+export async function renameLookup(
+  connection: SqlConnection,
+  { kind, id }: LookupKey,
+  name: string,
+): Promise<boolean> {
+  const existingId = await findLookupIdByName(connection, kind, name);
+  if (existingId !== null && existingId !== id) return false;
+  await connection.runAsync(
+    `UPDATE ${TABLES[kind]} SET name = ?, normalizedName = ? WHERE id = ?`,
+    [name, normalizeText(name), id],
+  );
+  return true;
+}
+
+/** A foreign key rejects the deletion of a lookup that is in use. */
+export async function deleteLookup(
+  connection: SqlConnection,
+  { kind, id }: LookupKey,
+): Promise<void> {
+  await connection.runAsync(`DELETE FROM ${TABLES[kind]} WHERE id = ?`, [id]);
 }
 
 async function findLookupIdByName(

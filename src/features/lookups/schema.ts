@@ -32,6 +32,8 @@ export interface Lookup {
   archived: boolean;
   colorIndex: number;
   seedKey: SeedKey | null;
+  /** A lookup that any record references can be archived, but not deleted. */
+  isUsed: boolean;
 }
 
 export type LookupKey = Pick<Lookup, 'kind' | 'id'>;

@@ -1,3 +1,4 @@
+import { getSingleRow } from '@/database/get-single-row';
 import type { SqlConnection } from '@/services/sql-connection';
 
 import type { Vehicle } from './schema';
@@ -22,16 +23,13 @@ export async function getVehicle(connection: SqlConnection, id: string): Promise
 }
 
 /** Counts the records that deleting the vehicle would also delete. */
-export async function countDependents(
-  connection: SqlConnection,
-  id: string,
-): Promise<DependentCounts> {
-  const counts = await connection.getFirstAsync<DependentCounts>(
+export function countDependents(connection: SqlConnection, id: string): Promise<DependentCounts> {
+  return getSingleRow(
+    connection,
     `SELECT (SELECT count(*) FROM serviceRecords WHERE vehicleId = ?1) AS serviceRecordCount,
        (SELECT count(*) FROM reminders WHERE vehicleId = ?1) AS reminderCount`,
     [id],
   );
-  return counts ?? { serviceRecordCount: 0, reminderCount: 0 };
 }
 
 export async function upsertVehicle(connection: SqlConnection, vehicle: Vehicle): Promise<void> {

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { AppServices } from '../app-services';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { deviceAppearance } from './appearance';
+import { deviceFiles } from './files';
 import { IosDatePicker } from './IosDatePicker';
 import { createDeviceLinks } from './links';
 import { createDeviceNotifier } from './notifier';
@@ -12,6 +13,7 @@ export function createDeviceServices(): AppServices {
   return {
     ...portableServices,
     appearance: deviceAppearance,
+    files: deviceFiles,
     links: createDeviceLinks(),
     notifier: createDeviceNotifier(portableServices.storage),
     DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,

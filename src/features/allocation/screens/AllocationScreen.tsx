@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Footnote';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { SummaryCard } from '@/components/ui/SummaryCard';
-import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/config/routes';
 import { useDateLabels } from '@/hooks/use-date-labels';
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
@@ -74,9 +74,7 @@ export function AllocationScreen({ navigation }: ScreenProps<'Allocation'>): Rea
                 label={allocation.editPercentages}
                 onPress={() => navigation.navigate('AllocationForm')}
               />
-              <Text variant="caption" color="textMuted" align="center">
-                {allocation.suggestionOnly}
-              </Text>
+              <Footnote text={allocation.suggestionOnly} />
             </>
           )}
         </QueryContent>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
+import { ExportPrompt } from '@/features/backup/components/ExportPrompt';
 import { AddEntryButtons } from '@/features/entries/components/AddEntryButtons';
 import { MonthStepper } from '@/features/entries/components/MonthStepper';
 import { useHideSplashScreen } from '@/hooks/use-hide-splash-screen';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
               <TodayCard earningsCents={todayEarningsCents} />
               <NextReminderCard reminder={nextReminder} />
               <MonthChartCard range={range} days={days} />
+              <ExportPrompt />
             </>
           )}
         </QueryContent>

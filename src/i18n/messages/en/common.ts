@@ -17,6 +17,9 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  noMatches: 'Nothing matches your search.',
   amount: 'Amount',
   date: 'Date',
   name: 'Name',
@@ -33,6 +36,7 @@ export const common = {
   chartSummary: (title: string, total: string, highest: string): string =>
     `${title}. Total: ${total}. Highest: ${highest}.`,
   linkFailed: "Couldn't open link.",
+  shareFailed: "Couldn't share the file. Check your phone's free space and try again.",
   writeFailed: "Couldn't save. Check your phone's free space and try again.",
   readFailure: { title: "Couldn't load your records", message: 'They are still on this phone.' },
   discardDialog: {

@@ -1,21 +1,33 @@
+import { about } from './about';
 import { allocation } from './allocation';
+import { backup } from './backup';
+import { backupProblems } from './backup-problems';
 import { common } from './common';
+import { currencies } from './currencies';
 import { entries } from './entries';
 import { home } from './home';
 import { lookups } from './lookups';
 import { maintenance } from './maintenance';
+import { more } from './more';
 import { reminders } from './reminders';
+import { settings } from './settings';
 import { validation } from './validation';
 import { vehicles } from './vehicles';
 
 export const en = {
+  about,
   allocation,
+  backup,
+  backupProblems,
   common,
+  currencies,
   entries,
   home,
   lookups,
   maintenance,
+  more,
   reminders,
+  settings,
   validation,
   vehicles,
 };

@@ -1,6 +1,30 @@
 export const lookups = {
-  platform: { label: 'Platform', add: 'Add platform', required: 'Choose or add a platform.' },
-  category: { label: 'Category', add: 'Add category', required: 'Choose or add a category.' },
+  platform: {
+    title: 'Platforms',
+    label: 'Platform',
+    add: 'Add platform',
+    edit: 'Edit platform',
+    required: 'Choose or add a platform.',
+    deleted: 'Platform deleted',
+    empty: { title: 'No platforms yet', message: 'Add the apps you drive or deliver for.' },
+  },
+  category: {
+    title: 'Expense categories',
+    label: 'Category',
+    add: 'Add category',
+    edit: 'Edit category',
+    required: 'Choose or add a category.',
+    deleted: 'Category deleted',
+    empty: { title: 'No categories', message: 'Add one to see where your money goes.' },
+  },
+  archive: 'Archive',
+  archived: 'Archived',
+  restore: 'Restore',
+  archiveHint: 'While archived, it is hidden from new entries.',
+  usedHint:
+    "It is in use, so it can't be deleted. While archived, it is hidden from new entries and stays on old ones.",
+  duplicateName: 'That name is already on your list.',
+  deleteMessage: 'No entry uses it.',
   seedNames: {
     fuel: 'Fuel',
     food: 'Food',

@@ -1,0 +1,30 @@
+import { SEED_KEYS, type Category } from '@/features/lookups/schema';
+import { CATALOGS } from '@/i18n/catalogs';
+import { normalizeText } from '@/utils/text';
+
+import { collectIds, type RecordSet } from '../record-set';
+
+/** Clears optional links that lead nowhere, and values that belong to the exporting phone. */
+export function normalizeRecords(records: RecordSet): RecordSet {
+  const vehicleIds = collectIds(records.vehicles);
+  const hasSeedKeys = records.categories.some((category) => category.seedKey !== null);
+
+  return {
+    ...records,
+    categories: hasSeedKeys ? records.categories : records.categories.map(inferSeedKey),
+    expenses: records.expenses.map((expense) => ({
+      ...expense,
+      vehicleId: vehicleIds.has(expense.vehicleId) ? expense.vehicleId : null,
+    })),
+    reminders: records.reminders.map((reminder) => ({ ...reminder, notificationId: null })),
+  };
+}
+
+/** Lets the default categories keep their icons when a file omits the optional `seedKey`. */
+function inferSeedKey(category: Category): Category {
+  const name = normalizeText(category.name);
+  const seedKey = SEED_KEYS.find((key) =>
+    Object.values(CATALOGS).some(({ lookups }) => normalizeText(lookups.seedNames[key]) === name),
+  );
+  return { ...category, seedKey: seedKey ?? null };
+}
