@@ -1,5 +1,6 @@
 import { loadAsync } from 'expo-font';
 
+import { COMMUNITY_LINKS } from '@/config/community-links';
 import type { AppServices } from '@/services/app-services';
 import { portableServices } from '@/services/device/portable-services';
 
@@ -7,6 +8,7 @@ import { previewFiles } from './preview-files';
 import { createPreviewLinks } from './preview-links';
 import { createPreviewNotifier } from './preview-notifier';
 import { PreviewDatePicker } from './PreviewDatePicker';
+import { SAMPLE_COMMUNITY_LINKS } from './sample-data/sample-community-links';
 import { seedEmptyDatabase } from './sample-data/seed-database';
 
 // A browser reports a region but no currency.
@@ -45,6 +47,7 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
     },
     files: previewFiles,
     links: createPreviewLinks(parameters.get('link')),
+    communityLinks: [...(seedName === 'sample' ? SAMPLE_COMMUNITY_LINKS : []), ...COMMUNITY_LINKS],
     notifier: createPreviewNotifier(parameters.get('notifications') === 'denied'),
     DatePicker: PreviewDatePicker,
   };

@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CalendarDate } from '@/utils/dates';
 
+import type { GuideId } from './guide-ids';
+
 /** The routes of every tab's stack. */
 export type StackParamList = {
   Home: undefined;
@@ -21,6 +23,9 @@ export type StackParamList = {
   Currency: undefined;
   LookupList: { kind: 'platform' | 'category' };
   About: undefined;
+  GuideList: undefined;
+  Guide: { guideId: GuideId };
+  Community: undefined;
 };
 
 export type TabName = 'HomeTab' | 'EntriesTab' | 'AllocationTab' | 'VehicleTab' | 'MoreTab';

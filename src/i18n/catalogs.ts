@@ -1,6 +1,8 @@
 import { en, type Messages } from './messages/en';
+import { es } from './messages/es';
+import { pt } from './messages/pt';
 
-export const CATALOGS = { en } satisfies Record<string, Messages>;
+export const CATALOGS = { en, es, pt } satisfies Record<string, Messages>;
 
 export type Language = keyof typeof CATALOGS;
 

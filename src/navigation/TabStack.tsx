@@ -4,8 +4,11 @@ import type { ReactNode } from 'react';
 import type { StackParamList } from '@/config/routes';
 import { AllocationFormScreen } from '@/features/allocation/screens/AllocationFormScreen';
 import { AllocationScreen } from '@/features/allocation/screens/AllocationScreen';
+import { CommunityScreen } from '@/features/community/screens/CommunityScreen';
 import { EntriesScreen } from '@/features/entries/screens/EntriesScreen';
 import { EntryFormScreen } from '@/features/entries/screens/EntryFormScreen';
+import { GuideListScreen } from '@/features/guides/screens/GuideListScreen';
+import { GuideScreen } from '@/features/guides/screens/GuideScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { LookupListScreen } from '@/features/lookups/screens/LookupListScreen';
 import { ServiceFormScreen } from '@/features/maintenance/screens/ServiceFormScreen';
@@ -46,6 +49,9 @@ export function TabStack({ rootScreen }: { rootScreen: keyof StackParamList }): 
       <Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />
       <Stack.Screen name="LookupList" getComponent={() => LookupListScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen name="GuideList" getComponent={() => GuideListScreen} />
+      <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
+      <Stack.Screen name="Community" getComponent={() => CommunityScreen} />
     </Stack.Navigator>
   );
 }

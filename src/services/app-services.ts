@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Metrics } from 'react-native-safe-area-context';
 
+import type { CommunityLink } from '@/config/community-links';
 import type { ThemePreference } from '@/config/settings';
 import type { Unsubscribe } from '@/utils/event-emitter';
 
@@ -41,6 +42,7 @@ export interface AppServices {
   appearance: NativeAppearance;
   files: Files;
   links: Links;
+  communityLinks: readonly CommunityLink[];
   notifier: Notifier;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -20,7 +20,7 @@ export const DEVICE_LOCALES = {
 
 export function createFakeServices(
   connection,
-  { now = NOW, locale = 'en-US', permission = 'granted', initialUrl } = {},
+  { now = NOW, locale = 'en-US', permission = 'granted', initialUrl, communityLinks = [] } = {},
 ) {
   const foregroundEvents = createEventEmitter();
   const clock = new FakeClock(now);
@@ -44,6 +44,7 @@ export function createFakeServices(
     },
     files: new FakeFiles(),
     links: createFakeLinks(initialUrl),
+    communityLinks,
     notifier: new FakeNotifier(clock, permission),
     DatePicker: FakeDatePicker,
   };

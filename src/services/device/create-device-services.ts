@@ -1,5 +1,7 @@
 import { Platform } from 'react-native';
 
+import { COMMUNITY_LINKS } from '@/config/community-links';
+
 import type { AppServices } from '../app-services';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { deviceAppearance } from './appearance';
@@ -15,6 +17,7 @@ export function createDeviceServices(): AppServices {
     appearance: deviceAppearance,
     files: deviceFiles,
     links: createDeviceLinks(),
+    communityLinks: COMMUNITY_LINKS,
     notifier: createDeviceNotifier(portableServices.storage),
     DatePicker: Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker,
   };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
@@ -14,9 +15,21 @@ interface Props {
 }
 
 export function MonthChartCard({ range, days }: Props): ReactNode {
-  const { entries } = useMessages();
+  const navigation = useNavigation();
+  const { entries, home } = useMessages();
 
-  if (days.length === 0) return <EmptyState icon="wallet" title={entries.emptyMonth} />;
+  if (days.length === 0) {
+    return (
+      <EmptyState
+        icon="wallet"
+        title={entries.emptyMonth}
+        action={{
+          label: home.readGuide,
+          onPress: () => navigation.navigate('Guide', { guideId: 'gettingStarted' }),
+        }}
+      />
+    );
+  }
 
   return (
     <Card>

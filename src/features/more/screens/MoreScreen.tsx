@@ -5,15 +5,34 @@ import { LinkRow } from '@/components/ui/LinkRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ScreenProps } from '@/config/routes';
 import { useMessages } from '@/i18n/LocaleProvider';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
-  const { common, more, settings } = useMessages();
+  const { common, community, guides, more, settings } = useMessages();
 
   return (
     <Screen isTabRoot title={common.tabs.more}>
       <ScrollArea>
+        <SectionHeader title={more.learnSection} />
+        <ListCard>
+          <LinkRow
+            icon="book"
+            color="seriesAmber"
+            title={guides.title}
+            subtitle={more.guides}
+            onPress={() => navigation.navigate('GuideList')}
+          />
+          <LinkRow
+            icon="people"
+            color="seriesPink"
+            title={community.title}
+            subtitle={more.community}
+            onPress={() => navigation.navigate('Community')}
+          />
+        </ListCard>
+
         <ListCard>
           <LinkRow
             icon="settings"

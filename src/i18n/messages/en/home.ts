@@ -1,4 +1,5 @@
 export const home = {
   netSigns: { profit: 'Profit', zero: 'Break-even', loss: 'Loss' },
   todayEarnings: "Today's earnings",
+  readGuide: 'Read the getting started guide',
 };

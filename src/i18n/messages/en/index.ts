@@ -3,8 +3,10 @@ import { allocation } from './allocation';
 import { backup } from './backup';
 import { backupProblems } from './backup-problems';
 import { common } from './common';
+import { community } from './community';
 import { currencies } from './currencies';
 import { entries } from './entries';
+import { guides } from './guides';
 import { home } from './home';
 import { lookups } from './lookups';
 import { maintenance } from './maintenance';
@@ -20,8 +22,10 @@ export const en = {
   backup,
   backupProblems,
   common,
+  community,
   currencies,
   entries,
+  guides,
   home,
   lookups,
   maintenance,

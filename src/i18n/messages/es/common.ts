@@ -1,0 +1,67 @@
+import type { Messages } from '../en';
+
+export const common: Messages['common'] = {
+  appName: 'Netlane',
+  tabs: {
+    home: 'Inicio',
+    entries: 'Registros',
+    allocation: 'Reparto',
+    vehicle: 'Vehículo',
+    more: 'Más',
+  },
+  add: 'Agregar',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  edit: 'Editar',
+  ok: 'Aceptar',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  undo: 'Deshacer',
+  search: 'Buscar',
+  clearSearch: 'Borrar búsqueda',
+  noMatches: 'Nada coincide con tu búsqueda.',
+  amount: 'Monto',
+  date: 'Fecha',
+  name: 'Nombre',
+  note: 'Nota (opcional)',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  otherDate: 'Otra fecha',
+  chooseDate: 'Elige una fecha',
+  noDate: 'Sin fecha',
+  clearDate: 'Quitar la fecha',
+  decrease: (label) => `Reducir ${label}`,
+  increase: (label) => `Aumentar ${label}`,
+  deleteTitle: (name) => `¿Eliminar ${name}?`,
+  chartSummary: (title, total, highest) => `${title}. Total: ${total}. Máximo: ${highest}.`,
+  linkFailed: 'No se pudo abrir el enlace.',
+  shareFailed: 'No se pudo compartir. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
+  writeFailed: 'No se pudo guardar. Revisa el espacio libre del teléfono e inténtalo de nuevo.',
+  readFailure: {
+    title: 'No se pudieron cargar tus registros',
+    message: 'Siguen en este teléfono.',
+  },
+  discardDialog: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste aún no se guardó.',
+    confirmLabel: 'Descartar',
+    cancelLabel: 'Seguir editando',
+  },
+  failures: {
+    crash: {
+      title: 'Algo salió mal',
+      message: 'Netlane tuvo un problema. Todo lo que guardaste sigue en este teléfono.',
+    },
+    startup: {
+      title: 'No se pudieron abrir tus registros',
+      message: 'No se borró nada. Revisa que el teléfono tenga espacio libre e inténtalo de nuevo.',
+    },
+    newerDatabase: {
+      title: 'Actualiza Netlane',
+      message:
+        'Tus registros se guardaron con una versión más nueva. Actualiza la app para abrirlos. No se cambió nada.',
+    },
+  },
+};

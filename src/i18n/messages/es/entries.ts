@@ -1,0 +1,37 @@
+import type { Messages } from '../en';
+
+export const entries: Messages['entries'] = {
+  earning: {
+    shortcut: '+ Ingreso',
+    add: 'Agregar ingreso',
+    newTitle: 'Nuevo ingreso',
+    editTitle: 'Editar ingreso',
+    saved: 'Ingreso guardado',
+    savedOn: (date) => `Ingreso guardado el ${date}`,
+    deleteTitle: '¿Eliminar este ingreso?',
+    deleted: 'Ingreso eliminado',
+    emptyFilter: 'No hay ingresos este mes.',
+  },
+  expense: {
+    shortcut: '+ Gasto',
+    add: 'Agregar gasto',
+    newTitle: 'Nuevo gasto',
+    editTitle: 'Editar gasto',
+    saved: 'Gasto guardado',
+    savedOn: (date) => `Gasto guardado el ${date}`,
+    deleteTitle: '¿Eliminar este gasto?',
+    deleted: 'Gasto eliminado',
+    emptyFilter: 'No hay gastos este mes.',
+  },
+  vehicle: 'Vehículo',
+  noVehicle: 'Sin vehículo',
+  saveAndAddAnother: 'Guardar y agregar otro',
+  deleteMessage: (amount) => `El monto de ${amount} saldrá de tus totales.`,
+  filterLabel: 'Mostrar',
+  filters: { all: 'Todo', earning: 'Ingresos', expense: 'Gastos' },
+  netBalance: 'Saldo neto',
+  dailyEarnings: 'Ingresos por día',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
+  emptyMonth: 'No hay registros este mes.\nAgrega tu primer ingreso.',
+};

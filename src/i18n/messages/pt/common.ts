@@ -1,0 +1,67 @@
+import type { Messages } from '../en';
+
+export const common: Messages['common'] = {
+  appName: 'Netlane',
+  tabs: {
+    home: 'Início',
+    entries: 'Extrato',
+    allocation: 'Divisão',
+    vehicle: 'Veículo',
+    more: 'Mais',
+  },
+  add: 'Adicionar',
+  back: 'Voltar',
+  cancel: 'Cancelar',
+  close: 'Fechar',
+  delete: 'Excluir',
+  edit: 'Editar',
+  ok: 'OK',
+  retry: 'Tentar de novo',
+  save: 'Salvar',
+  undo: 'Desfazer',
+  search: 'Buscar',
+  clearSearch: 'Limpar busca',
+  noMatches: 'Nada encontrado para essa busca.',
+  amount: 'Valor',
+  date: 'Data',
+  name: 'Nome',
+  note: 'Nota (opcional)',
+  today: 'Hoje',
+  yesterday: 'Ontem',
+  otherDate: 'Outra data',
+  chooseDate: 'Escolha uma data',
+  noDate: 'Sem data',
+  clearDate: 'Limpar a data',
+  decrease: (label) => `Diminuir ${label}`,
+  increase: (label) => `Aumentar ${label}`,
+  deleteTitle: (name) => `Excluir ${name}?`,
+  chartSummary: (title, total, highest) => `${title}. Total: ${total}. Maior valor: ${highest}.`,
+  linkFailed: 'Não foi possível abrir o link.',
+  shareFailed: 'Não foi possível compartilhar. Confira o espaço livre do celular e tente de novo.',
+  writeFailed: 'Não foi possível salvar. Confira o espaço livre do celular e tente de novo.',
+  readFailure: {
+    title: 'Não foi possível carregar seus registros',
+    message: 'Eles continuam neste celular.',
+  },
+  discardDialog: {
+    title: 'Descartar alterações?',
+    message: 'O que você digitou ainda não foi salvo.',
+    confirmLabel: 'Descartar',
+    cancelLabel: 'Voltar a editar',
+  },
+  failures: {
+    crash: {
+      title: 'Algo deu errado',
+      message: 'O Netlane teve um problema. Tudo o que você salvou continua neste celular.',
+    },
+    startup: {
+      title: 'Não foi possível abrir seus registros',
+      message: 'Nada foi apagado. Confira se o celular tem espaço livre e tente de novo.',
+    },
+    newerDatabase: {
+      title: 'Atualize o Netlane',
+      message:
+        'Seus registros foram salvos por uma versão mais nova. Atualize o app para abri-los. Nada foi alterado.',
+    },
+  },
+};

@@ -1,0 +1,37 @@
+import type { Messages } from '../en';
+
+export const entries: Messages['entries'] = {
+  earning: {
+    shortcut: '+ Ganho',
+    add: 'Lançar ganho',
+    newTitle: 'Novo ganho',
+    editTitle: 'Editar ganho',
+    saved: 'Ganho salvo',
+    savedOn: (date) => `Ganho salvo em ${date}`,
+    deleteTitle: 'Excluir este ganho?',
+    deleted: 'Ganho excluído',
+    emptyFilter: 'Nenhum ganho neste mês.',
+  },
+  expense: {
+    shortcut: '+ Gasto',
+    add: 'Lançar gasto',
+    newTitle: 'Novo gasto',
+    editTitle: 'Editar gasto',
+    saved: 'Gasto salvo',
+    savedOn: (date) => `Gasto salvo em ${date}`,
+    deleteTitle: 'Excluir este gasto?',
+    deleted: 'Gasto excluído',
+    emptyFilter: 'Nenhum gasto neste mês.',
+  },
+  vehicle: 'Veículo',
+  noVehicle: 'Sem veículo',
+  saveAndAddAnother: 'Salvar e lançar outro',
+  deleteMessage: (amount) => `O valor de ${amount} sai dos seus totais.`,
+  filterLabel: 'Mostrar',
+  filters: { all: 'Tudo', earning: 'Ganhos', expense: 'Gastos' },
+  netBalance: 'Saldo líquido',
+  dailyEarnings: 'Ganhos por dia',
+  previousMonth: 'Mês anterior',
+  nextMonth: 'Próximo mês',
+  emptyMonth: 'Nenhum lançamento neste mês.\nLance seu primeiro ganho.',
+};
