@@ -123,3 +123,22 @@ export function buildReminder(overrides = {}) {
 export function buildBuckets(percents = [25, 10, 5, 5, 10, 45]) {
   return BUCKET_KEYS.map((key, order) => ({ key, percent: percents[order], order }));
 }
+
+export function buildWorkLog(overrides = {}) {
+  return { date: TODAY, durationMinutes: null, distanceKm: null, ...overrides };
+}
+
+export function buildRecurringExpense(overrides = {}) {
+  const { nextDate = '2027-01-31' } = overrides;
+  return {
+    id: 'rental',
+    name: 'Car rental',
+    amountCents: 25_000,
+    categoryId: 'fees',
+    frequency: 'monthly',
+    anchorDate: nextDate,
+    nextDate,
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}

@@ -1,15 +1,16 @@
 import { openDatabase } from '@/database/database';
 import { TABLE_NAMES } from '@/features/backup/record-set';
-import { insertRecords } from '@/features/backup/repository';
+import { replaceAllRecords } from '@/features/backup/repository';
 
-import { buildPlatform, buildSeedCategories } from './builders';
+import { buildBuckets, buildPlatform, buildSeedCategories } from './builders';
 import { MemoryConnection } from './fakes/sql-connection';
 
 /** Unless `records` overrides them, the database has the platform "Uber" and the seed categories. */
 export async function createTestDatabase(records = {}) {
   const connection = await MemoryConnection.openConnection();
   const database = await openDatabase(connection);
-  await insertRecords(connection, {
+  await replaceAllRecords(connection, {
+    buckets: buildBuckets(),
     platforms: [buildPlatform()],
     categories: buildSeedCategories(),
     ...records,

@@ -8,7 +8,7 @@ export const PLATFORM_NAMES = ['Uber', 'DoorDash', 'Lyft'];
 
 export type LedgerRecords = Pick<RecordSet, 'platforms' | 'categories' | 'earnings' | 'expenses'>;
 
-interface EntryFields {
+export interface EntryFields {
   date: CalendarDate;
   amountCents: number;
   note: string | null;

@@ -17,7 +17,13 @@ export type StackParamList = {
   VehicleForm: { vehicleId?: string };
   ServiceForm: { vehicleId: string; recordId?: string; serviceType?: string; odometerKm?: number };
   ReminderForm: { vehicleId: string; reminderId?: string };
+  WorkLogForm: { date: CalendarDate };
   More: undefined;
+  /** Without parameters, it shows the current week. */
+  Statistics: { monthStartDate: CalendarDate } | undefined;
+  RideCheck: undefined;
+  RecurringExpenseList: undefined;
+  RecurringExpenseForm: { ruleId?: string };
   Settings: undefined;
   Locale: undefined;
   Currency: undefined;

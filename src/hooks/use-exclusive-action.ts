@@ -11,7 +11,7 @@ export interface ExclusiveAction {
 
 export function useExclusiveAction(errorMessage?: string): ExclusiveAction {
   const { common } = useMessages();
-  const { showToast } = useFeedback();
+  const { hideErrorToast, showToast } = useFeedback();
   const [isRunning, setIsRunning] = useState(false);
   // A second tap can arrive before isRunning has rendered.
   const isLockedRef = useRef(false);
@@ -20,6 +20,7 @@ export function useExclusiveAction(errorMessage?: string): ExclusiveAction {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     setIsRunning(true);
+    hideErrorToast();
     action()
       .catch(() => showToast({ message: errorMessage ?? common.writeFailed, isError: true }))
       .finally(() => {

@@ -46,6 +46,11 @@ export function useFieldSchemas(): FieldSchemas {
   const { validation } = useMessages();
   const { notation, formatMoney, formatNumber } = useFormatters();
   const clockDate = useClockDate();
+  const decimalsMessages = [
+    validation.wholeNumber,
+    validation.oneDecimal,
+    validation.twoDecimals,
+  ] as const;
 
   return {
     createAmountSchema: (minimumCents = 1) =>
@@ -63,8 +68,7 @@ export function useFieldSchemas(): FieldSchemas {
         empty: validation.numberRequired,
         malformed: validation.numberMalformed,
         negative: validation.negative,
-        tooManyDecimals:
-          limits.fractionDigits === 0 ? validation.wholeNumber : validation.oneDecimal,
+        tooManyDecimals: decimalsMessages[limits.fractionDigits],
         belowMinimum: validation.minimum(
           formatNumber(limits.minimum / 10 ** limits.fractionDigits),
         ),

@@ -1,4 +1,5 @@
 import { useFileCleanup } from '@/features/backup/hooks/use-file-cleanup';
+import { useRecurringExpenseSync } from '@/features/recurring-expenses/hooks/use-recurring-expense-sync';
 import { useReminderSync } from '@/features/vehicles/notifications/use-reminder-sync';
 
 import { useDeepLinks } from './use-deep-links';
@@ -7,6 +8,7 @@ import { useDeepLinks } from './use-deep-links';
 export function AppEffects(): null {
   useDeepLinks();
   useReminderSync();
+  useRecurringExpenseSync();
   useFileCleanup();
   return null;
 }

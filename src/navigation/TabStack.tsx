@@ -14,13 +14,18 @@ import { LookupListScreen } from '@/features/lookups/screens/LookupListScreen';
 import { ServiceFormScreen } from '@/features/maintenance/screens/ServiceFormScreen';
 import { VehicleDetailScreen } from '@/features/maintenance/screens/VehicleDetailScreen';
 import { MoreScreen } from '@/features/more/screens/MoreScreen';
+import { RecurringExpenseFormScreen } from '@/features/recurring-expenses/screens/RecurringExpenseFormScreen';
+import { RecurringExpenseListScreen } from '@/features/recurring-expenses/screens/RecurringExpenseListScreen';
+import { RideCheckScreen } from '@/features/ride-check/screens/RideCheckScreen';
 import { AboutScreen } from '@/features/settings/screens/AboutScreen';
 import { CurrencyScreen } from '@/features/settings/screens/CurrencyScreen';
 import { LocaleScreen } from '@/features/settings/screens/LocaleScreen';
 import { SettingsScreen } from '@/features/settings/screens/SettingsScreen';
+import { StatisticsScreen } from '@/features/statistics/screens/StatisticsScreen';
 import { ReminderFormScreen } from '@/features/vehicles/screens/ReminderFormScreen';
 import { VehicleFormScreen } from '@/features/vehicles/screens/VehicleFormScreen';
 import { VehicleListScreen } from '@/features/vehicles/screens/VehicleListScreen';
+import { WorkLogFormScreen } from '@/features/work-logs/screens/WorkLogFormScreen';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
@@ -52,6 +57,11 @@ export function TabStack({ rootScreen }: { rootScreen: keyof StackParamList }): 
       <Stack.Screen name="GuideList" getComponent={() => GuideListScreen} />
       <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
       <Stack.Screen name="Community" getComponent={() => CommunityScreen} />
+      <Stack.Screen name="WorkLogForm" getComponent={() => WorkLogFormScreen} />
+      <Stack.Screen name="Statistics" getComponent={() => StatisticsScreen} />
+      <Stack.Screen name="RideCheck" getComponent={() => RideCheckScreen} />
+      <Stack.Screen name="RecurringExpenseList" getComponent={() => RecurringExpenseListScreen} />
+      <Stack.Screen name="RecurringExpenseForm" getComponent={() => RecurringExpenseFormScreen} />
     </Stack.Navigator>
   );
 }

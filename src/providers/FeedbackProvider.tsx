@@ -38,6 +38,7 @@ export interface PendingConfirmation extends ConfirmationOptions {
 interface FeedbackActions {
   showToast: (toast: ToastOptions) => void;
   hideToast: () => void;
+  hideErrorToast: () => void;
   requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
   registerOutlet: (outletId: string) => Unsubscribe;
 }
@@ -73,6 +74,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
         AccessibilityInfo.announceForAccessibility(options.message);
       },
       hideToast: () => setToast(null),
+      hideErrorToast: () => setToast((current) => (current?.isError ? null : current)),
       requestConfirmation(options) {
         Keyboard.dismiss();
         return new Promise<boolean>((resolve) => {

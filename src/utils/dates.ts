@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { getISODay } from 'date-fns/getISODay';
 
@@ -17,6 +18,7 @@ export interface DateRange {
 }
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 /** Returns the date of `instant` in the device's time zone. */
 export function toCalendarDate(instant: Date): CalendarDate {
@@ -68,6 +70,11 @@ export function shiftMonth(month: CalendarMonth, monthCount: number): CalendarMo
 /** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(toLocalInstant(endDate), toLocalInstant(startDate));
+}
+
+/** Ignores the day of the month. */
+export function countMonthsBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarMonths(toLocalInstant(endDate), toLocalInstant(startDate));
 }
 
 export function getMonthRange(month: CalendarMonth): DateRange {

@@ -7,7 +7,7 @@ export type NumberResult = { ok: true; value: number } | { ok: false; error: Num
 
 /** `minimum` and `maximum` are scaled like the result: with 2 fraction digits, 1 means 0.01. */
 export interface NumberLimits {
-  fractionDigits: number;
+  fractionDigits: 0 | 1 | 2;
   minimum: number;
   maximum: number;
 }

@@ -74,7 +74,7 @@ export function AmountChart({ title, bars, height }: Props): ReactNode {
       onResponderRelease={handleTouch}
       style={styles.chart}
     >
-      <View style={[styles.plot, { height }]}>
+      <View style={[styles.plot, { height, paddingLeft: (slotWidth - barWidth) / 2 }]}>
         <BarChart
           data={bars.map((bar) => ({
             value: Math.max((bar.amountCents / maxCents) * height, MIN_BAR_HEIGHT),
@@ -85,7 +85,7 @@ export function AmountChart({ title, bars, height }: Props): ReactNode {
           maxValue={height}
           barWidth={barWidth}
           spacing={slotWidth - barWidth}
-          initialSpacing={(slotWidth - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           barBorderRadius={Math.min(barWidth / 2, SPACING.sm)}
           yAxisLabelWidth={0}

@@ -52,7 +52,7 @@ export function TitleBar({ title, isTabRoot, accessory }: TitleBarProps): ReactN
 
 const styles = StyleSheet.create({
   tabRootBar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
-  largeTitle: { paddingVertical: 5 },
+  largeTitle: { paddingVertical: 6 },
   pushedBar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,32 +2,43 @@ import type { SqlConnection } from '@/services/sql-connection';
 import type { DateRange } from '@/utils/dates';
 import { normalizeText } from '@/utils/text';
 
-import type { Entry, EntryDetails, EntryKind } from './schema';
+import type { Entry, EntryDetails, EntryFilter, EntryKind } from './schema';
 import type { DailyTotals } from './utils/totals';
 
-// SQLite pushes an outer WHERE clause into both arms, so the indexes on date still apply.
-const ENTRY_DETAILS = `(
-  SELECT 'earning' AS kind, earnings.id, amountCents, date, note, earnings.createdAt, updatedAt,
-    platformId AS lookupId, NULL AS vehicleId, NULL AS recurringExpenseId,
-    platforms.name AS lookupName, colorIndex, NULL AS seedKey, NULL AS vehicleName
-  FROM earnings JOIN platforms ON platforms.id = platformId
-  UNION ALL
-  SELECT 'expense', expenses.id, amountCents, date, note, expenses.createdAt, updatedAt,
-    categoryId, vehicleId, recurringExpenseId,
-    categories.name, colorIndex, seedKey, vehicles.name
-  FROM expenses JOIN categories ON categories.id = categoryId
-  LEFT JOIN vehicles ON vehicles.id = vehicleId
-)`;
+export interface EntrySearch {
+  /** Each of its words must occur in the note, or in the name of the platform or category. */
+  text: string;
+  filter: EntryFilter;
+  range?: DateRange;
+  limit?: number;
+}
 
-/** Newest first. */
+const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
+const NO_LIMIT = -1;
+
+/** Newest first. CROSS JOIN fixes the join order, so that SQLite walks the indexes on date. */
+function buildDetailsQuery(condition: string): string {
+  return `
+    SELECT 'earning' AS kind, entry.id, amountCents, date, note, entry.createdAt AS createdAt,
+      updatedAt, platformId AS lookupId, NULL AS vehicleId, NULL AS recurringExpenseId,
+      platforms.name AS lookupName, colorIndex, NULL AS seedKey, NULL AS vehicleName
+    FROM earnings AS entry CROSS JOIN platforms ON platforms.id = platformId
+    WHERE ${condition}
+    UNION ALL
+    SELECT 'expense' AS kind, entry.id, amountCents, date, note, entry.createdAt,
+      updatedAt, categoryId, vehicleId, recurringExpenseId,
+      categories.name, colorIndex, seedKey, vehicles.name
+    FROM expenses AS entry CROSS JOIN categories ON categories.id = categoryId
+    LEFT JOIN vehicles ON vehicles.id = vehicleId
+    WHERE ${condition}
+    ORDER BY date DESC, createdAt DESC`;
+}
+
 export function listEntries(
   connection: SqlConnection,
   { startDate, endDate }: DateRange,
 ): Promise<EntryDetails[]> {
-  return connection.getAllAsync(
-    `SELECT * FROM ${ENTRY_DETAILS} WHERE date BETWEEN ? AND ? ORDER BY date DESC, createdAt DESC`,
-    [startDate, endDate],
-  );
+  return connection.getAllAsync(buildDetailsQuery('date BETWEEN ?1 AND ?2'), [startDate, endDate]);
 }
 
 export function findEntry(
@@ -35,10 +46,26 @@ export function findEntry(
   kind: EntryKind,
   id: string,
 ): Promise<EntryDetails | null> {
-  return connection.getFirstAsync(`SELECT * FROM ${ENTRY_DETAILS} WHERE kind = ? AND id = ?`, [
-    kind,
-    id,
-  ]);
+  return connection.getFirstAsync(buildDetailsQuery('kind = ?1 AND entry.id = ?2'), [kind, id]);
+}
+
+export function searchEntries(
+  connection: SqlConnection,
+  { text, filter, range = ALL_DATES, limit = NO_LIMIT }: EntrySearch,
+): Promise<EntryDetails[]> {
+  const parameters = [limit, filter, range.startDate, range.endDate];
+  const conditions = ["?2 IN ('all', kind)", 'date BETWEEN ?3 AND ?4'];
+  for (const word of normalizeText(text).split(' ')) {
+    parameters.push(word);
+    const placeholder = `?${parameters.length}`;
+    conditions.push(
+      `(instr(normalizedName, ${placeholder}) OR instr(normalizedNote, ${placeholder}))`,
+    );
+  }
+  return connection.getAllAsync(
+    `${buildDetailsQuery(conditions.join(' AND '))} LIMIT ?1`,
+    parameters,
+  );
 }
 
 /** Returns one row per date that has entries, oldest first. */

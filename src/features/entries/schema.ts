@@ -32,6 +32,9 @@ export type Expense = z.output<typeof expenseSchema>;
 
 export type EntryKind = 'earning' | 'expense';
 
+export const ENTRY_FILTERS = ['all', 'earning', 'expense'] as const;
+export type EntryFilter = (typeof ENTRY_FILTERS)[number];
+
 export const LOOKUP_KINDS: Record<EntryKind, LookupKind> = {
   earning: 'platform',
   expense: 'category',

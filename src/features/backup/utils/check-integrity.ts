@@ -22,10 +22,12 @@ export function checkIntegrity(records: RecordSet): void {
 
   checkReferences(records, 'earnings', 'platformId', 'platforms');
   checkReferences(records, 'expenses', 'categoryId', 'categories');
+  checkReferences(records, 'recurringExpenses', 'categoryId', 'categories');
   checkReferences(records, 'serviceRecords', 'vehicleId', 'vehicles');
   checkReferences(records, 'reminders', 'vehicleId', 'vehicles');
 
   checkEitherField(records, 'reminders', 'dueDate', 'dueOdometerKm');
+  checkEitherField(records, 'workLogs', 'durationMinutes', 'distanceKm');
 
   const { buckets } = records;
   if (buckets.length !== BUCKET_KEYS.length || sumPercents(buckets) !== TOTAL_PERCENT) {

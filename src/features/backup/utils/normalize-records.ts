@@ -7,6 +7,7 @@ import { collectIds, type RecordSet } from '../record-set';
 /** Clears optional links that lead nowhere, and values that belong to the exporting phone. */
 export function normalizeRecords(records: RecordSet): RecordSet {
   const vehicleIds = collectIds(records.vehicles);
+  const ruleIds = collectIds(records.recurringExpenses);
   const hasSeedKeys = records.categories.some((category) => category.seedKey !== null);
 
   return {
@@ -15,6 +16,9 @@ export function normalizeRecords(records: RecordSet): RecordSet {
     expenses: records.expenses.map((expense) => ({
       ...expense,
       vehicleId: vehicleIds.has(expense.vehicleId) ? expense.vehicleId : null,
+      recurringExpenseId: ruleIds.has(expense.recurringExpenseId)
+        ? expense.recurringExpenseId
+        : null,
     })),
     reminders: records.reminders.map((reminder) => ({ ...reminder, notificationId: null })),
   };

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { AmountField } from '@/components/form/AmountField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { RecentDateField } from '@/components/form/RecentDateField';
-import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { Columns } from '@/components/ui/Columns';
 import { LookupField } from '@/features/lookups/components/LookupField';
 import type { Lookup } from '@/features/lookups/schema';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { VehicleField } from '@/features/vehicles/components/VehicleField';
+import { useRecordFormActions } from '@/hooks/use-record-form-actions';
 import { useMessages } from '@/i18n/LocaleProvider';
 import type { CalendarDate } from '@/utils/dates';
 
@@ -16,7 +16,7 @@ import { useDeleteEntry } from '../hooks/use-delete-entry';
 import { useEntryForm } from '../hooks/use-entry-form';
 import type { EntryFormData } from '../hooks/use-entry-form-data';
 import { useSaveEntry } from '../hooks/use-save-entry';
-import { LOOKUP_KINDS, type Entry, type EntryKind } from '../schema';
+import { LOOKUP_KINDS, type EntryKind } from '../schema';
 import { findDefaultLookup, findDefaultVehicle } from '../utils/entry-defaults';
 
 interface Props extends EntryFormData {
@@ -45,22 +45,18 @@ export function EntryForm({
       vehicleId: findDefaultVehicle(defaultLookup, vehicles)?.id,
     },
   );
-  const { closeForm } = useDiscardGuard(form.control);
   const saveEntry = useSaveEntry(kind, entry);
-  const deleteEntry = useDeleteEntry();
+  const actions = useRecordFormActions(form, {
+    record: entry,
+    saveRecord: saveEntry,
+    deleteRecord: useDeleteEntry(),
+  });
   const [isVehicleChosen, setIsVehicleChosen] = useState(entry !== null);
 
   function handleLookupSelect(lookupId: string): void {
     if (isVehicleChosen) return;
     const lookup = lookups.find(({ id }) => id === lookupId);
     form.setValue('vehicleId', findDefaultVehicle(lookup, vehicles)?.id ?? '');
-  }
-
-  function handleSave(): void {
-    form.submitForm(async (values) => {
-      await saveEntry(values);
-      closeForm();
-    });
   }
 
   function handleSaveAndAddAnother(): void {
@@ -71,18 +67,10 @@ export function EntryForm({
     });
   }
 
-  function handleDelete(existingEntry: Entry): void {
-    form.runAction(async () => {
-      if (await deleteEntry(existingEntry)) closeForm();
-    });
-  }
-
   return (
     <FormScreen
       title={title}
-      isSaveDisabled={form.isRunning}
-      onSave={handleSave}
-      onDelete={entry && (() => handleDelete(entry))}
+      {...actions}
       secondaryAction={
         entry ? null : { label: entries.saveAndAddAnother, onPress: handleSaveAndAddAnother }
       }
@@ -99,12 +87,10 @@ export function EntryForm({
       <Columns>
         <TextField control={form.control} name="note" label={common.note} isCompact />
         {vehicles.length > 0 && (
-          <SelectField
+          <VehicleField
             control={form.control}
             name="vehicleId"
-            label={entries.vehicle}
-            emptyLabel={entries.noVehicle}
-            options={vehicles.map(({ id, name }) => ({ value: id, label: name }))}
+            vehicles={vehicles}
             onSelect={() => setIsVehicleChosen(true)}
           />
         )}

@@ -14,7 +14,8 @@ import { getMonthRange } from '@/utils/dates';
 import { DailyEarningsChart } from './DailyEarningsChart';
 import { EntryList } from './EntryList';
 import { useMonthEntries } from '../hooks/use-month-entries';
-import { buildEntryListItems, type EntryFilter } from '../utils/entry-list-items';
+import type { EntryFilter } from '../schema';
+import { buildEntryListItems } from '../utils/entry-list-items';
 
 export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
   const navigation = useNavigation();
@@ -29,7 +30,7 @@ export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
     );
   }
 
-  const { month, entries, days } = query.data;
+  const { month, entries, days, workLogs } = query.data;
   const items = buildEntryListItems(entries, filter);
   const missingKind = filter === 'all' || entries.length === 0 ? 'earning' : filter;
 
@@ -37,6 +38,7 @@ export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
     <EntryList
       key={month}
       items={items}
+      workLogs={workLogs}
       ListHeaderComponent={
         items.length > 0 && filter !== 'expense' ? (
           <Card style={styles.chartCard}>

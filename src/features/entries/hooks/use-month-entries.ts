@@ -1,5 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { listWorkLogs } from '@/features/work-logs/repository';
+import type { WorkLog } from '@/features/work-logs/schema';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { getMonthRange, type CalendarMonth } from '@/utils/dates';
 
@@ -11,6 +13,7 @@ interface MonthEntries {
   month: CalendarMonth;
   entries: EntryDetails[];
   days: DailyTotals[];
+  workLogs: WorkLog[];
 }
 
 export function useMonthEntries(month: CalendarMonth): UseQueryResult<MonthEntries> {
@@ -19,5 +22,6 @@ export function useMonthEntries(month: CalendarMonth): UseQueryResult<MonthEntri
     month,
     entries: await listEntries(connection, range),
     days: await listDailyTotals(connection, range),
+    workLogs: await listWorkLogs(connection, range),
   }));
 }

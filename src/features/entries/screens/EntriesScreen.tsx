@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchInput } from '@/components/form/SearchInput';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useMessages } from '@/i18n/LocaleProvider';
@@ -9,32 +11,73 @@ import { SPACING } from '@/theme/dimensions';
 import { AddEntryButtons } from '../components/AddEntryButtons';
 import { MonthEntryList } from '../components/MonthEntryList';
 import { MonthStepper } from '../components/MonthStepper';
-import { ENTRY_FILTERS, type EntryFilter } from '../utils/entry-list-items';
+import { SearchResultList } from '../components/SearchResultList';
+import { ENTRY_FILTERS, type EntryFilter } from '../schema';
 
 export function EntriesScreen(): ReactNode {
   const { common, entries } = useMessages();
   const [filter, setFilter] = useState<EntryFilter>('all');
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null;
 
   return (
     <Screen
       isTabRoot
       title={common.tabs.entries}
-      accessory={<MonthStepper />}
-      footer={<AddEntryButtons />}
+      accessory={!isSearching && <MonthStepper />}
+      footer={!isSearching && <AddEntryButtons />}
     >
       <View style={styles.toolbar}>
-        <SegmentedControl
-          label={entries.filterLabel}
-          options={ENTRY_FILTERS.map((value) => ({ value, label: entries.filters[value] }))}
-          value={filter}
-          onChange={setFilter}
-        />
+        <View style={styles.filterRow}>
+          <View style={styles.filter}>
+            <SegmentedControl
+              label={entries.filterLabel}
+              options={ENTRY_FILTERS.map((value) => ({ value, label: entries.filters[value] }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </View>
+          {isSearching ? (
+            <IconButton
+              icon="close"
+              label={entries.closeSearch}
+              isFilled
+              onPress={() => setSearchText(null)}
+            />
+          ) : (
+            <IconButton
+              icon="search"
+              label={common.search}
+              isFilled
+              onPress={() => setSearchText('')}
+            />
+          )}
+        </View>
+        {isSearching && (
+          <SearchInput
+            label={entries.searchLabel}
+            value={searchText}
+            onChangeText={setSearchText}
+            autoFocus
+          />
+        )}
       </View>
-      <MonthEntryList filter={filter} />
+      {isSearching ? (
+        <SearchResultList text={searchText} filter={filter} onClear={() => setSearchText('')} />
+      ) : (
+        <MonthEntryList filter={filter} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  toolbar: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  filterRow: { flexDirection: 'row', gap: SPACING.sm },
+  filter: { flex: 1 },
 });

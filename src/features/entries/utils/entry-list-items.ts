@@ -1,10 +1,7 @@
 import type { CalendarDate } from '@/utils/dates';
 
-import type { EntryDetails, EntryKind } from '../schema';
+import type { EntryDetails, EntryFilter } from '../schema';
 import { getSignedCents } from './totals';
-
-export const ENTRY_FILTERS = ['all', 'earning', 'expense'] as const;
-export type EntryFilter = EntryKind | 'all';
 
 interface DayItem {
   type: 'day';

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { GuideId } from '@/config/guide-ids';
 import type { ScreenProps } from '@/config/routes';
 import { useMessages } from '@/i18n/LocaleProvider';
+import { useToday } from '@/providers/TodayProvider';
 
 import { GUIDE_ICONS } from '../components/guide-icons';
 import { GuideMarkdown } from '../components/GuideMarkdown';
@@ -22,13 +23,14 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactNode {
   const navigation = useNavigation();
   const { guides } = useMessages();
   const guide = useGuides()[guideId];
+  const today = useToday();
 
   const actions: Record<GuideId, () => void> = {
     gettingStarted: () => navigation.navigate('EntryForm', { kind: 'earning' }),
-    routes: () => navigation.navigate('EntriesTab'),
+    routes: () => navigation.navigate('WorkLogForm', { date: today }),
     safety: () => navigation.navigate('VehicleTab'),
-    earnings: () => navigation.navigate('HomeTab'),
-    savings: () => navigation.navigate('EntryForm', { kind: 'expense' }),
+    earnings: () => navigation.navigate('RideCheck'),
+    savings: () => navigation.navigate('Statistics'),
     banks: () => navigation.navigate('AllocationTab'),
   };
 

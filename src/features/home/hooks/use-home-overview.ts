@@ -5,6 +5,8 @@ import { getEarningsOnDate, type DailyTotals } from '@/features/entries/utils/to
 import { listOpenReminders } from '@/features/vehicles/reminder-repository';
 import type { ReminderDetails } from '@/features/vehicles/schema';
 import { sortByUrgency } from '@/features/vehicles/utils/reminder-urgency';
+import { findWorkLog } from '@/features/work-logs/repository';
+import type { WorkLog } from '@/features/work-logs/schema';
 import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSelectedMonth } from '@/providers/SelectedMonthProvider';
 import { useClockDate, useToday } from '@/providers/TodayProvider';
@@ -14,6 +16,7 @@ interface HomeOverview {
   range: DateRange;
   days: DailyTotals[];
   todayEarningsCents: number;
+  todayWorkLog: WorkLog | null;
   nextReminder: ReminderDetails | undefined;
 }
 
@@ -34,6 +37,7 @@ export function useHomeOverview(): UseQueryResult<HomeOverview> {
       range,
       days,
       todayEarningsCents: getEarningsOnDate(daysWithToday, today),
+      todayWorkLog: await findWorkLog(connection, today),
       nextReminder,
     };
   });

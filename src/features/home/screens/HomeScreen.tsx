@@ -29,10 +29,10 @@ export function HomeScreen(): ReactNode {
     >
       <ScrollArea>
         <QueryContent query={query}>
-          {({ range, days, todayEarningsCents, nextReminder }) => (
+          {({ range, days, todayEarningsCents, todayWorkLog, nextReminder }) => (
             <>
               <NetBalanceCard days={days} />
-              <TodayCard earningsCents={todayEarningsCents} />
+              <TodayCard earningsCents={todayEarningsCents} workLog={todayWorkLog} />
               <NextReminderCard reminder={nextReminder} />
               <MonthChartCard range={range} days={days} />
               <ExportPrompt />

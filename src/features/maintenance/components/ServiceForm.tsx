@@ -10,14 +10,13 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { DistanceField } from '@/features/vehicles/components/DistanceField';
 import { useOdometerValidation } from '@/features/vehicles/hooks/use-odometer-validation';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useRecordFormActions } from '@/hooks/use-record-form-actions';
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 
 import { useDeleteService } from '../hooks/use-delete-service';
 import { useSaveService } from '../hooks/use-save-service';
 import { useServiceForm, type ServiceFormValues } from '../hooks/use-service-form';
 import type { ServiceFormData } from '../hooks/use-service-form-data';
-import type { ServiceRecord } from '../schema';
 
 interface Props {
   title: string;
@@ -29,33 +28,19 @@ export function ServiceForm({ title, formData, initialValues }: Props): ReactNod
   const { vehicle, record, linkedExpense } = formData;
   const { common, maintenance, vehicles } = useMessages();
   const { notation, formatAmountInput } = useFormatters();
-  const { control, isRunning, submitForm, runAction } = useServiceForm(initialValues);
-  const { closeForm } = useDiscardGuard(control);
   const { confirmReading } = useOdometerValidation();
-  const saveService = useSaveService(formData);
-  const deleteService = useDeleteService();
+  const form = useServiceForm(initialValues);
+  const { control } = form;
 
-  function handleSave(): void {
-    submitForm(async (values) => {
-      if (!(await confirmReading(vehicle.odometerKm, values.odometerKm))) return;
-      await saveService(values);
-      closeForm();
-    });
-  }
-
-  function handleDelete(existingRecord: ServiceRecord): void {
-    runAction(async () => {
-      if (await deleteService(existingRecord)) closeForm();
-    });
-  }
+  const actions = useRecordFormActions(form, {
+    record,
+    confirmSave: ({ odometerKm }) => confirmReading(vehicle.odometerKm, odometerKm),
+    saveRecord: useSaveService(formData),
+    deleteRecord: useDeleteService(),
+  });
 
   return (
-    <FormScreen
-      title={title}
-      isSaveDisabled={isRunning}
-      onSave={handleSave}
-      onDelete={record && (() => handleDelete(record))}
-    >
+    <FormScreen title={title} {...actions}>
       <TextField
         control={control}
         name="serviceType"

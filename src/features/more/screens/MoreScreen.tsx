@@ -10,11 +10,37 @@ import type { ScreenProps } from '@/config/routes';
 import { useMessages } from '@/i18n/LocaleProvider';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
-  const { common, community, guides, more, settings } = useMessages();
+  const { common, community, guides, more, recurringExpenses, rideCheck, settings, statistics } =
+    useMessages();
 
   return (
     <Screen isTabRoot title={common.tabs.more}>
       <ScrollArea>
+        <SectionHeader title={more.moneySection} />
+        <ListCard>
+          <LinkRow
+            icon="bar-chart"
+            color="seriesBlue"
+            title={statistics.title}
+            subtitle={more.statistics}
+            onPress={() => navigation.navigate('Statistics')}
+          />
+          <LinkRow
+            icon="calculator"
+            color="seriesTeal"
+            title={rideCheck.title}
+            subtitle={more.rideCheck}
+            onPress={() => navigation.navigate('RideCheck')}
+          />
+          <LinkRow
+            icon="repeat"
+            color="seriesPurple"
+            title={recurringExpenses.title}
+            subtitle={more.recurringExpenses}
+            onPress={() => navigation.navigate('RecurringExpenseList')}
+          />
+        </ListCard>
+
         <SectionHeader title={more.learnSection} />
         <ListCard>
           <LinkRow

@@ -8,9 +8,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { LOCALE_NAMES } from '@/config/locales';
 import type { ScreenProps } from '@/config/routes';
-import { THEME_PREFERENCES } from '@/config/settings';
+import { MAX_DAY_END_HOUR, THEME_PREFERENCES } from '@/config/settings';
 import { BackupCard } from '@/features/backup/components/BackupCard';
-import { useMessages } from '@/i18n/LocaleProvider';
+import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import { useSettings } from '@/providers/SettingsProvider';
 import { DISTANCE_UNITS } from '@/utils/distance';
 
@@ -21,8 +21,14 @@ import { useChangeSettings } from '../hooks/use-change-settings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { about, backup, settings } = useMessages();
-  const { theme, locale, currency, distanceUnit } = useSettings();
+  const { theme, locale, currency, distanceUnit, dayEndHour } = useSettings();
+  const { formatHour } = useFormatters();
   const changeSettings = useChangeSettings();
+
+  const dayEndOptions = Array.from({ length: MAX_DAY_END_HOUR + 1 }, (_, hour) => ({
+    value: hour,
+    label: hour === 0 ? settings.midnight : formatHour(hour),
+  }));
 
   return (
     <Screen title={settings.title}>
@@ -62,6 +68,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <ListCard>
           <LookupListRow kind="platform" />
           <LookupListRow kind="category" />
+          <SelectRow
+            label={settings.dayEnd}
+            subtitle={settings.dayEndHint}
+            options={dayEndOptions}
+            value={dayEndHour}
+            onChange={(hour) => changeSettings({ dayEndHour: hour })}
+          />
           <NotificationPermissionRow />
         </ListCard>
 

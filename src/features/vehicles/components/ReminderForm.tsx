@@ -7,7 +7,7 @@ import { StepperField } from '@/components/form/StepperField';
 import { TextField } from '@/components/form/TextField';
 import { Columns } from '@/components/ui/Columns';
 import { ListCard } from '@/components/ui/ListCard';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useRecordFormActions } from '@/hooks/use-record-form-actions';
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 
 import { useDeleteReminder } from '../hooks/use-delete-reminder';
@@ -27,31 +27,17 @@ interface Props {
 export function ReminderForm({ title, vehicle, reminder }: Props): ReactNode {
   const { maintenance, reminders } = useMessages();
   const { formatDistance, formatHour } = useFormatters();
-  const { control, isRunning, submitForm, runAction } = useReminderForm(reminder);
-  const { closeForm } = useDiscardGuard(control);
-  const saveReminder = useSaveReminder(vehicle.id, reminder?.id);
-  const deleteReminder = useDeleteReminder();
+  const form = useReminderForm(reminder);
+  const { control } = form;
 
-  function handleSave(): void {
-    submitForm(async (values) => {
-      await saveReminder(values);
-      closeForm();
-    });
-  }
-
-  function handleDelete(existingReminder: Reminder): void {
-    runAction(async () => {
-      if (await deleteReminder(existingReminder)) closeForm();
-    });
-  }
+  const actions = useRecordFormActions(form, {
+    record: reminder,
+    saveRecord: useSaveReminder(vehicle.id, reminder?.id),
+    deleteRecord: useDeleteReminder(),
+  });
 
   return (
-    <FormScreen
-      title={title}
-      isSaveDisabled={isRunning}
-      onSave={handleSave}
-      onDelete={reminder && (() => handleDelete(reminder))}
-    >
+    <FormScreen title={title} {...actions}>
       <NotificationsOffBanner />
       <TextField
         control={control}

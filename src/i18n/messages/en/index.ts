@@ -11,10 +11,14 @@ import { home } from './home';
 import { lookups } from './lookups';
 import { maintenance } from './maintenance';
 import { more } from './more';
+import { recurringExpenses } from './recurring-expenses';
 import { reminders } from './reminders';
+import { rideCheck } from './ride-check';
 import { settings } from './settings';
+import { statistics } from './statistics';
 import { validation } from './validation';
 import { vehicles } from './vehicles';
+import { workLogs } from './work-logs';
 
 export const en = {
   about,
@@ -30,10 +34,14 @@ export const en = {
   lookups,
   maintenance,
   more,
+  recurringExpenses,
   reminders,
+  rideCheck,
   settings,
+  statistics,
   validation,
   vehicles,
+  workLogs,
 };
 
 /** Every other catalog is typed against the English one. */

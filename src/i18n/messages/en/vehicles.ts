@@ -2,6 +2,8 @@ import { formatCount } from '../../plural';
 
 export const vehicles = {
   title: 'Vehicles',
+  label: 'Vehicle',
+  none: 'No vehicle',
   types: { motorcycle: 'Motorcycle', car: 'Car', bicycle: 'Bicycle', other: 'Other' },
   empty: {
     title: 'No vehicle yet',

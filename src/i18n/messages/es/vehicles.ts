@@ -3,6 +3,8 @@ import type { Messages } from '../en';
 
 export const vehicles: Messages['vehicles'] = {
   title: 'Vehículos',
+  label: 'Vehículo',
+  none: 'Sin vehículo',
   types: { motorcycle: 'Moto', car: 'Auto', bicycle: 'Bicicleta', other: 'Otro' },
   empty: {
     title: 'Aún no hay vehículo',

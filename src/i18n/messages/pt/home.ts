@@ -1,7 +1,17 @@
 import type { Messages } from '../en';
 
 export const home: Messages['home'] = {
-  netSigns: { profit: 'Lucro', zero: 'No zero a zero', loss: 'Prejuízo' },
+  netSigns: { profit: 'Lucro', zero: 'Zero a zero', loss: 'Prejuízo' },
   todayEarnings: 'Ganhos de hoje',
-  readGuide: 'Ler o guia de primeiros passos',
+  checkRide: 'Avaliar corrida',
+  readGuide: 'Ler os primeiros passos',
+  target: {
+    title: 'Meta do dia',
+    hint: 'Quanto você quer ganhar por dia, antes dos gastos.',
+    set: 'Definir meta',
+    clear: 'Remover meta',
+    amount: (amount) => `Meta ${amount}`,
+    remaining: (amount) => `Faltam ${amount}`,
+    reached: 'Meta batida',
+  },
 };

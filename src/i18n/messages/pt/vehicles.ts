@@ -3,6 +3,8 @@ import type { Messages } from '../en';
 
 export const vehicles: Messages['vehicles'] = {
   title: 'Veículos',
+  label: 'Veículo',
+  none: 'Sem veículo',
   types: { motorcycle: 'Moto', car: 'Carro', bicycle: 'Bicicleta', other: 'Outro' },
   empty: {
     title: 'Nenhum veículo ainda',

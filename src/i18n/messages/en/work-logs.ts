@@ -1,0 +1,20 @@
+export const workLogs = {
+  title: 'Hours and distance',
+  add: 'Log hours',
+  hint: 'The whole day, on all apps, with waiting time.',
+  hours: 'Hours',
+  hourUnit: 'h',
+  minutes: 'Minutes',
+  minuteUnit: 'min',
+  distance: 'Distance',
+  odometer: 'Odometer now (optional)',
+  odometerHint: (vehicle: string, odometer: string): string =>
+    `${vehicle} was last at ${odometer}. A higher reading updates it.`,
+  required: 'Enter your hours or your distance.',
+  tooLong: 'A day has at most 24 hours.',
+  vehicleRequired: 'Choose the vehicle for this reading.',
+  saved: 'Hours and distance saved',
+  deleteTitle: "Delete this day's hours and distance?",
+  deleteMessage: 'Its earnings and expenses stay.',
+  deleted: 'Hours and distance deleted',
+};
