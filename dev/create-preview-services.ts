@@ -4,6 +4,7 @@ import { COMMUNITY_LINKS } from '@/config/community-links';
 import type { AppServices } from '@/services/app-services';
 import { portableServices } from '@/services/device/portable-services';
 
+import { injectFaults } from './inject-faults';
 import { previewFiles } from './preview-files';
 import { createPreviewLinks } from './preview-links';
 import { createPreviewNotifier } from './preview-notifier';
@@ -30,7 +31,7 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
       // Each page access is slow in the browser's file system, so pages are large and cached.
       await connection.execAsync('PRAGMA page_size = 32768; PRAGMA cache_size = -65536');
       if (seedName) await seedEmptyDatabase(connection, seedName);
-      return connection;
+      return injectFaults(connection);
     },
     getDeviceLocale() {
       const locale = portableServices.getDeviceLocale();

@@ -1,8 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
-const path = require('node:path');
+
+const phoneConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, '..')];
+config.watchFolders = [phoneConfig.projectRoot];
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 // expo-sqlite loads SQLite as a WebAssembly asset in a browser.
 config.resolver.assetExts.push('wasm');
 

@@ -29,6 +29,19 @@ export class AppPage {
     await this.getControl('button', name).click();
   }
 
+  async pressButtons(...names) {
+    for (const name of names) await this.pressButton(name);
+  }
+
+  /** The accessible name of a row is its title, followed by its subtitle and value. */
+  async pressRow(title) {
+    await this.pressButton(new RegExp(`^${title}`));
+  }
+
+  async scrollToText(text) {
+    await this.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
   async pressDialogButton(name) {
     await this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
   }

@@ -48,17 +48,15 @@ export const dateArbitrary = fc
 
 /** The id of each record is its index, and a name is made unique by that index. */
 function createListArbitrary(buildRecord, fields, minLength = 0) {
-  return fc
-    .array(fc.record(fields), { minLength, maxLength: 8 })
-    .map((items) =>
-      items.map((item, index) =>
-        buildRecord({
-          ...item,
-          id: `${index}`,
-          ...(item.name && { name: `${index}${item.name}` }),
-        }),
-      ),
-    );
+  return fc.array(fc.record(fields), { minLength, maxLength: 8 }).map((items) =>
+    items.map((item, index) =>
+      buildRecord({
+        ...item,
+        id: `${index}`,
+        ...(item.name && { name: `${index}${item.name}` }),
+      }),
+    ),
+  );
 }
 
 const lookupFields = { name: text, archived: fc.boolean(), colorIndex: fc.nat(20) };

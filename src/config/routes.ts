@@ -9,7 +9,12 @@ import type { GuideId } from './guide-ids';
 export type StackParamList = {
   Home: undefined;
   Entries: undefined;
-  EntryForm: { kind: 'earning' | 'expense'; entryId?: string; date?: CalendarDate };
+  EntryForm: {
+    kind: 'earning' | 'expense';
+    entryId?: string;
+    date?: CalendarDate;
+    routeId?: string;
+  };
   Allocation: undefined;
   AllocationForm: undefined;
   VehicleList: undefined;

@@ -26,17 +26,18 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
 
   const enqueueTask = createTaskQueue();
   const changes = createEventEmitter();
+  let previousChangeCount = await countChangedRows(connection);
 
   return {
     runQuery: (task) => enqueueTask(() => task(connection)),
     runTransaction: (task) =>
       enqueueTask(async () => {
-        const previousChangeCount = await countChangedRows(connection);
         const { result, changeCount } = await runInTransaction(connection, async () => ({
           result: await task(connection),
           changeCount: await countChangedRows(connection),
         }));
         if (changeCount !== previousChangeCount) changes.emit();
+        previousChangeCount = changeCount;
         return result;
       }),
     subscribeToChanges: changes.subscribe,

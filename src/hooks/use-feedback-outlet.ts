@@ -23,7 +23,11 @@ export function useFeedbackOutlet(): FeedbackOutlet {
 
   useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
 
-  return outletId === activeOutletId
-    ? { toast, confirmation }
-    : { toast: null, confirmation: null };
+  // A link or a notification can navigate away from an open dialog, which then counts as cancelled.
+  const isActive = outletId === activeOutletId;
+  useEffect(() => {
+    if (isActive) return () => confirmation?.onResponse(false);
+  }, [isActive, confirmation]);
+
+  return isActive ? { toast, confirmation } : { toast: null, confirmation: null };
 }

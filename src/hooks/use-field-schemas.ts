@@ -10,7 +10,7 @@ import {
   type NumberLimits,
   type NumberResult,
 } from '@/utils/numbers';
-import { isStorableText, isWithinLength } from '@/utils/text';
+import { isWithinLength, STORABLE_TEXT } from '@/utils/text';
 
 /** Parses the typed text of one field into `Value`, or fails with a localized message. */
 export type FieldSchema<Value> = z.ZodType<Value, z.ZodTypeDef, string>;
@@ -82,8 +82,8 @@ export function useFieldSchemas(): FieldSchemas {
         .string()
         .trim()
         .min(1, emptyMessage ?? validation.nameRequired)
-        .refine((text) => isWithinLength(text, maxLength), validation.tooLong(maxLength))
-        .refine(isStorableText, validation.unsupportedCharacter),
+        .regex(STORABLE_TEXT, validation.unsupportedCharacter)
+        .refine((text) => isWithinLength(text, maxLength), validation.tooLong(maxLength)),
 
     createPastDateSchema: () =>
       z.string().refine((date) => date <= clockDate, validation.futureDate),

@@ -29,17 +29,20 @@ import { WorkLogFormScreen } from '@/features/work-logs/screens/WorkLogFormScree
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-/** Every tab registers every screen, so a screen always opens inside the current tab. */
+/**
+ * Every tab registers every screen, so a screen always opens inside the current tab. With Metro's
+ * inline requires, `getComponent` defers a screen's modules until it first opens.
+ */
 export function TabStack({ rootScreen }: { rootScreen: keyof StackParamList }): ReactNode {
   return (
     <Stack.Navigator initialRouteName={rootScreen} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" getComponent={() => HomeScreen} />
       <Stack.Screen name="Entries" getComponent={() => EntriesScreen} />
-      {/* Distinct ids let a deep link open above another entry's form instead of replacing it. */}
+      {/* A deep link passes a new routeId, so it never reuses a form with an old date or input. */}
       <Stack.Screen
         name="EntryForm"
         getComponent={() => EntryFormScreen}
-        getId={({ params }) => params.entryId ?? params.kind}
+        getId={({ params }) => params.routeId}
       />
       <Stack.Screen name="Allocation" getComponent={() => AllocationScreen} />
       <Stack.Screen name="AllocationForm" getComponent={() => AllocationFormScreen} />

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, getField, openTab, pressButton, runAndFlush } from '@test/interactions';
-import { renderApp } from '@test/render-app';
+import { renderApp, resumeApp } from '@test/render-app';
 
 it('registers both quick actions', async () => {
   const { links } = await renderApp();
@@ -41,6 +41,19 @@ describe('a link while the app is running', () => {
     await runAndFlush(() => links.emitUrl(url));
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
+  });
+
+  it('uses the current date when a form from an earlier day is still open', async () => {
+    const device = await renderApp({ records: {} });
+    await pressButton('+ Earning');
+    device.clock.setNow('2027-01-24T10:00:00');
+    await resumeApp(device);
+
+    await runAndFlush(() => device.links.emitUrl('netlane://add-earning'));
+    await fillField('Amount', '42');
+    await pressButton('Save');
+
+    expect(device.listRows('earnings')).toMatchObject([{ date: '2027-01-24' }]);
   });
 
   it('keeps the input of a form that is already open', async () => {

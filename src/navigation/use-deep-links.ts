@@ -8,14 +8,17 @@ import { useServices } from '@/providers/services-context';
 /** Registers the quick actions, and opens each deep link's form on top of Home. */
 export function useDeepLinks(): void {
   const navigation = useNavigation();
-  const { links } = useServices();
+  const { generateId, links } = useServices();
   const { earning, expense } = useMessages().entries;
 
   const handleUrl = useEffectEvent((url: string | null) => {
     const linkId = url && parseDeepLink(url);
     if (!linkId) return;
     const kind = linkId === 'add-earning' ? 'earning' : 'expense';
-    navigation.navigate('HomeTab', { screen: 'EntryForm', params: { kind } });
+    navigation.navigate('HomeTab', {
+      screen: 'EntryForm',
+      params: { kind, routeId: generateId() },
+    });
   });
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { getInitial, isStorableText, isWithinLength, normalizeText } from './text';
+import { getInitial, isWithinLength, normalizeText, STORABLE_TEXT } from './text';
 
 it.each(['MANUTENÇÃO', 'manutencao', 'Manutenção ', 'Manutenc\u0327a\u0303o'])(
   'normalizes %j to "manutencao"',
@@ -20,8 +20,8 @@ it.each([
   ['São João 🛵', true],
   ['a\u0000b', false],
   ['a\ud83db', false],
-])('isStorableText(%j) returns %s', (text, expectedResult) => {
-  expect(isStorableText(text)).toBe(expectedResult);
+])('STORABLE_TEXT matches %j: %s', (text, expectedResult) => {
+  expect(STORABLE_TEXT.test(text)).toBe(expectedResult);
 });
 
 it('keeps a surrogate pair whole in an initial', () => {

@@ -19,9 +19,7 @@ export function isWithinLength(text: string, maxLength: number): boolean {
 }
 
 /** expo-sqlite on iOS truncates bound text at U+0000, and a lone surrogate has no UTF-8 form. */
-export function isStorableText(text: string): boolean {
-  return !/[\0\ud800-\udfff]/u.test(text);
-}
+export const STORABLE_TEXT = /^[^\0\ud800-\udfff]*$/u;
 
 export function getInitial(name: string): string {
   const [firstCharacter = ''] = name.trim();

@@ -45,13 +45,13 @@ export function AmountSheet({
   return (
     <FormSheet
       title={title}
-      control={form.control}
-      isSaveDisabled={form.isRunning}
+      form={form}
+      focusedField="cents"
       onSave={() => form.submitForm(({ cents }) => saveAndClose(cents))}
       onClose={onClose}
     >
       <Field hint={hint}>
-        <AmountField control={form.control} name="cents" label={common.amount} autoFocus />
+        <AmountField control={form.control} name="cents" label={common.amount} />
       </Field>
       {amountCents !== null && (
         <TextButton label={clearLabel} onPress={() => form.runAction(() => saveAndClose(null))} />

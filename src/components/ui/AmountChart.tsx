@@ -1,68 +1,54 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
 
 import { useLayout } from '@/hooks/use-layout';
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { RADIUS, SPACING } from '@/theme/dimensions';
-import { useColors } from '@/theme/ThemeProvider';
 import { sumBy } from '@/utils/numbers';
-import { joinDetails } from '@/utils/text';
+import { capitalizeText, joinDetails } from '@/utils/text';
 
+import { BarPlot, type AmountBar } from './BarPlot';
 import { Text } from './Text';
 
-const BAR_WIDTH_RATIO = 0.7;
-const MIN_BAR_HEIGHT = 3;
 const AXIS_LABEL_WIDTH = 44;
-
-export interface AmountBar {
-  /** Names the bar's period, and is unique within a chart. */
-  title: string;
-  axisLabel: string | null;
-  amountCents: number;
-  isCurrent: boolean;
-}
 
 interface Props {
   title: string;
   bars: readonly AmountBar[];
+  dateStyle: 'weekdayDayMonth' | 'month';
   height: number;
 }
 
 /** A bar chart as wide as a card's content. A tap shows the nearest bar's period and amount. */
-export function AmountChart({ title, bars, height }: Props): ReactNode {
+export function AmountChart({ title, bars, dateStyle, height }: Props): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
   const { common } = useMessages();
-  const { formatMoney } = useFormatters();
+  const { formatDate, formatMoney } = useFormatters();
   const { cardContentWidth: width } = useLayout();
-  const [selectedTitle, setSelectedTitle] = useState<string>();
+  const [selectedDate, setSelectedDate] = useState<string>();
+  // The bars are the slowest part of a screen, so the figures around them render first.
+  const deferredBars = useDeferredValue<typeof bars | null>(bars, null);
 
   const slotWidth = width / bars.length;
-  const barWidth = slotWidth * BAR_WIDTH_RATIO;
-  const selectedIndex = bars.findIndex((bar) => bar.title === selectedTitle);
+  const selectedIndex = bars.findIndex((bar) => bar.date === selectedDate);
   const selectedBar = bars[selectedIndex];
   const highestBar = bars.reduce((highest, bar) =>
     bar.amountCents > highest.amountCents ? bar : highest,
   );
-  const maxCents = Math.max(highestBar.amountCents, 1);
   const total = formatMoney(sumBy(bars, (bar) => bar.amountCents));
 
   function describeBar(bar: AmountBar): string {
-    return joinDetails(bar.title, formatMoney(bar.amountCents));
-  }
-
-  function getBarColor(bar: AmountBar): string {
-    if (bar === selectedBar) return colors.text;
-    if (bar.amountCents === 0) return colors.border;
-    return bar.isCurrent ? colors.seriesGreen : colors.seriesBlue;
+    return joinDetails(
+      capitalizeText(formatDate(bar.date, dateStyle)),
+      formatMoney(bar.amountCents),
+    );
   }
 
   // A bar is narrower than a fingertip, so the whole chart is the touch target.
   function handleTouch({ nativeEvent }: GestureResponderEvent): void {
     const bar = bars[Math.floor(nativeEvent.locationX / slotWidth)];
-    setSelectedTitle(bar === selectedBar ? undefined : bar?.title);
+    setSelectedDate(bar === selectedBar ? undefined : bar?.date);
   }
 
   return (
@@ -74,35 +60,17 @@ export function AmountChart({ title, bars, height }: Props): ReactNode {
       onResponderRelease={handleTouch}
       style={styles.chart}
     >
-      <View style={[styles.plot, { height, paddingLeft: (slotWidth - barWidth) / 2 }]}>
-        <BarChart
-          data={bars.map((bar) => ({
-            value: Math.max((bar.amountCents / maxCents) * height, MIN_BAR_HEIGHT),
-            frontColor: getBarColor(bar),
-          }))}
-          width={width}
-          height={height}
-          maxValue={height}
-          barWidth={barWidth}
-          spacing={slotWidth - barWidth}
-          initialSpacing={0}
-          endSpacing={0}
-          barBorderRadius={Math.min(barWidth / 2, SPACING.sm)}
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          xAxisThickness={0}
-          yAxisExtraHeight={0}
-          hideAxesAndRules
-          disableScroll
-          disablePress
-        />
+      <View style={{ height }}>
+        {deferredBars && (
+          <BarPlot bars={deferredBars} selectedDate={selectedDate} width={width} height={height} />
+        )}
       </View>
       <View style={styles.axis}>
         {bars.map(
           (bar, index) =>
             bar.axisLabel !== null && (
               <Text
-                key={bar.title}
+                key={bar.date}
                 variant="tab"
                 color="textMuted"
                 align="center"

@@ -41,7 +41,7 @@ export function ConfirmationDialog({
           </Text>
           <Text color="textMuted">{message}</Text>
           {details}
-          <Columns minColumnWidth={125}>
+          <Columns minColumnWidth={110}>
             {isCancellable && (
               <Button
                 variant="secondary"
@@ -69,7 +69,7 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
     paddingVertical: 2 * SPACING.xxl,
   },
   dialog: { width: '100%', maxWidth: 400, borderRadius: RADIUS.sheet, padding: SPACING.xl },

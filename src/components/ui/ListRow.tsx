@@ -8,13 +8,16 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// Fits a long word, such as "Mantenimiento", on one line.
+const MIN_TEXT_WIDTH = 110;
+
 interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
   titleVariant?: 'label' | 'metric';
   subtitle?: ReactNode;
   subtitleLineCount?: number;
   leading?: ReactNode;
-  /** Shown at the end of the row, or under the title when text is large. */
+  /** Shown at the end of the row, or under the title when it does not fit or text is large. */
   value?: ReactNode;
   trailingIcon?: IconName;
   onPress?: () => void;
@@ -35,28 +38,21 @@ export function ListRow({
   ...props
 }: Props): ReactNode {
   const { isLargeText } = useLayout();
-  const valueElement =
-    typeof value === 'string' ? (
-      <Text color="textMuted" style={!isLargeText && styles.valueText}>
-        {value}
-      </Text>
-    ) : (
-      value
-    );
 
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text variant={titleVariant}>{title}</Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
-            {subtitle}
-          </Text>
-        )}
-        {isLargeText && <View style={styles.stackedValue}>{valueElement}</View>}
+      <View style={styles.body}>
+        <View style={[styles.text, isLargeText && styles.fullWidth]}>
+          <Text variant={titleVariant}>{title}</Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {typeof value === 'string' ? <Text color="textMuted">{value}</Text> : value}
       </View>
-      {!isLargeText && valueElement}
       {trailingIcon && (
         <Icon
           name={trailingIcon}
@@ -86,7 +82,14 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 11,
   },
-  text: { flex: 1, gap: 2 },
-  valueText: { maxWidth: '45%', textAlign: 'right', marginRight: -SPACING.xs },
-  stackedValue: { alignItems: 'flex-start' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: 2 },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -13,14 +13,14 @@ interface Props {
   label: string;
   value: string;
   tile?: ColoredIcon | false;
-  /** How many metrics share a line when their values fit. */
-  columnCount?: 2 | 3;
+  /** By default, a metric takes at least half of its line. */
+  isFlexible?: boolean;
   testID?: string;
 }
 
-export function Metric({ label, value, tile, columnCount = 2, testID }: Props): ReactNode {
+export function Metric({ label, value, tile, isFlexible, testID }: Props): ReactNode {
   return (
-    <View accessible style={[styles.metric, columnCount === 2 ? styles.half : styles.third]}>
+    <View accessible style={[styles.metric, isFlexible ? styles.flexible : styles.half]}>
       {tile && <IconTile {...tile} />}
       <View style={styles.text}>
         <Text variant="caption" color="textMuted">
@@ -37,6 +37,6 @@ export function Metric({ label, value, tile, columnCount = 2, testID }: Props): 
 const styles = StyleSheet.create({
   metric: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   half: { minWidth: '47%' },
-  third: { minWidth: '30%' },
+  flexible: { flexGrow: 1 },
   text: { flexShrink: 1 },
 });

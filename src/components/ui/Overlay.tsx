@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 
 interface Props {
   onRequestClose: () => void;
+  onShow?: () => void;
   children: ReactNode;
 }
 

@@ -18,6 +18,7 @@ interface Props<Data> {
  */
 export function QueryScreen<Data>({ title, query, children }: Props<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
+  if (query.isPending) return null;
   return (
     <Screen title={title}>
       <ScrollArea>

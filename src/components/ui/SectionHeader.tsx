@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import { SPACING } from '@/theme/dimensions';
 
 import { SpacedRow } from './SpacedRow';
@@ -13,8 +14,9 @@ interface Props {
 }
 
 export function SectionHeader({ title, action }: Props): ReactNode {
+  const { isLargeText } = useLayout();
   return (
-    <SpacedRow style={action ? styles.withAction : styles.titleOnly}>
+    <SpacedRow style={action && !isLargeText ? styles.withAction : styles.titleOnly}>
       <Text role="heading" variant="label" color="textMuted">
         {title}
       </Text>

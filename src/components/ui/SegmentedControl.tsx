@@ -38,7 +38,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="label" color={isSelected ? 'onPrimary' : 'textMuted'} align="center">
+            <Text
+              variant="label"
+              color={isSelected ? 'onPrimary' : 'textMuted'}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -58,7 +63,7 @@ const useStyles = createStylesHook((colors) => ({
   // The inset is a border in the track's color, so that it stays part of the touch target.
   segment: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '28%',
     borderWidth: 3,
     borderColor: colors.insetSurface,
     borderRadius: RADIUS.button,

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFeedbackOutlet } from '@/hooks/use-feedback-outlet';
@@ -20,19 +21,30 @@ const MIN_BACKDROP_HEIGHT = 80;
 export interface SheetProps {
   title: string;
   onClose: () => void;
+  onShow?: () => void;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
+/** A bottom sheet, open while it is mounted and its screen is focused. */
+export function Sheet(props: SheetProps): ReactNode {
+  return useIsFocused() && <OpenSheet {...props} />;
+}
+
+function OpenSheet({ title, onClose, onShow, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { common } = useMessages();
   const { toast, confirmation } = useFeedbackOutlet();
 
+  // KeyboardAvoidingView does not detect a keyboard that is already open when it mounts.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
-    <Overlay onRequestClose={() => (confirmation ? confirmation.onResponse(false) : onClose())}>
+    <Overlay
+      onShow={onShow}
+      onRequestClose={() => (confirmation ? confirmation.onResponse(false) : onClose())}
+    >
       <KeyboardAvoidingView
         aria-hidden={confirmation !== null}
         behavior="padding"

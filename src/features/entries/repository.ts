@@ -85,7 +85,7 @@ export function listDailyTotals(
   );
 }
 
-/** Skips the expenses that a recurring expense generated, since the driver did not pick those. */
+/** Skips the expenses of recurring rules and services, whose category the driver did not pick. */
 export async function findLastUsedLookupId(
   connection: SqlConnection,
   kind: EntryKind,
@@ -93,7 +93,8 @@ export async function findLastUsedLookupId(
   const source =
     kind === 'earning'
       ? 'SELECT platformId AS id FROM earnings'
-      : 'SELECT categoryId AS id FROM expenses WHERE recurringExpenseId IS NULL';
+      : `SELECT categoryId AS id FROM expenses WHERE recurringExpenseId IS NULL
+         AND NOT EXISTS (SELECT 1 FROM serviceRecords WHERE expenseId = expenses.id)`;
   const row = await connection.getFirstAsync<{ id: string }>(
     `${source} ORDER BY rowid DESC LIMIT 1`,
     [],

@@ -18,7 +18,8 @@ type PortableServices = Pick<
 
 /** The services whose libraries run unchanged on every Expo platform. */
 export const portableServices: PortableServices = {
-  openConnection: () => openDatabaseAsync('netlane.db'),
+  // Android closes a shared connection when an earlier handle to it is garbage collected.
+  openConnection: () => openDatabaseAsync('netlane.db', { useNewConnection: true }),
   storage: AsyncStorage,
   clock: { getNow: () => new Date() },
   generateId: randomUUID,

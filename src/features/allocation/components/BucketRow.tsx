@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/use-layout';
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import type { CalendarDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -18,6 +19,7 @@ interface Props {
 export function BucketRow({ bucket, date }: Props): ReactNode {
   const { allocation } = useMessages();
   const { formatMoney, formatPercent, formatDate } = useFormatters();
+  const { isNarrow } = useLayout();
   const monthTotal = allocation.monthTotal(
     formatMoney(bucket.monthCents),
     formatDate(date, 'shortMonth'),
@@ -25,7 +27,7 @@ export function BucketRow({ bucket, date }: Props): ReactNode {
 
   return (
     <ListRow
-      leading={<IconTile {...BUCKET_ICONS[bucket.key]} />}
+      leading={<IconTile {...BUCKET_ICONS[bucket.key]} size={isNarrow ? 'small' : 'medium'} />}
       title={allocation.buckets[bucket.key]}
       subtitle={joinDetails(formatPercent(bucket.percent), bucket.monthCents > 0 && monthTotal)}
       value={

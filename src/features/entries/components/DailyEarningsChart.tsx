@@ -34,11 +34,18 @@ export function DailyEarningsChart({ range, days, height }: Props): ReactNode {
   }
 
   const bars = dates.map((date, index) => ({
-    title: capitalizeText(formatDate(date, 'weekdayDayMonth')),
+    date,
     axisLabel: getAxisLabel(date, index),
     amountCents: getEarningsOnDate(days, date),
     isCurrent: date === today,
   }));
 
-  return <AmountChart title={entries.dailyEarnings} bars={bars} height={height} />;
+  return (
+    <AmountChart
+      title={entries.dailyEarnings}
+      bars={bars}
+      dateStyle="weekdayDayMonth"
+      height={height}
+    />
+  );
 }

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { ListCardCell } from '@/components/ui/ListCardCell';
-import type { WorkLog } from '@/features/work-logs/schema';
 import { SPACING } from '@/theme/dimensions';
 
 import { DayHeader } from './DayHeader';
@@ -14,22 +13,20 @@ interface Props extends Pick<
   'ListHeaderComponent' | 'ListEmptyComponent' | 'onEndReached'
 > {
   items: readonly EntryListItem[];
-  workLogs: readonly WorkLog[];
 }
 
-export function EntryList({ items, workLogs, ...listProps }: Props): ReactNode {
-  function renderItem({ item }: { item: EntryListItem }): ReactElement {
-    if (item.type === 'day') {
-      const workLog = workLogs.find(({ date }) => date === item.date);
-      return <DayHeader date={item.date} subtotalCents={item.subtotalCents} workLog={workLog} />;
-    }
-    return (
-      <ListCardCell isFirst={item.isFirst} isLast={item.isLast}>
-        <EntryRow entry={item.entry} />
-      </ListCardCell>
-    );
+function renderItem({ item }: { item: EntryListItem }): ReactElement {
+  if (item.type === 'day') {
+    return <DayHeader date={item.date} subtotalCents={item.subtotalCents} workLog={item.workLog} />;
   }
+  return (
+    <ListCardCell isFirst={item.isFirst} isLast={item.isLast}>
+      <EntryRow entry={item.entry} />
+    </ListCardCell>
+  );
+}
 
+export function EntryList({ items, ...listProps }: Props): ReactNode {
   return (
     <FlatList
       data={items}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { LookupAvatar } from '@/features/lookups/components/LookupAvatar';
+import { useLayout } from '@/hooks/use-layout';
 import { useFormatters } from '@/i18n/LocaleProvider';
 import { joinDetails } from '@/utils/text';
 
@@ -13,6 +14,7 @@ import { getSignedCents } from '../utils/totals';
 export function EntryRow({ entry }: { entry: EntryDetails }): ReactNode {
   const navigation = useNavigation();
   const { formatSignedMoney } = useFormatters();
+  const { isNarrow } = useLayout();
   const { kind, lookupName, colorIndex, seedKey } = entry;
 
   return (
@@ -20,6 +22,7 @@ export function EntryRow({ entry }: { entry: EntryDetails }): ReactNode {
       leading={
         <LookupAvatar
           lookup={{ kind: LOOKUP_KINDS[kind], name: lookupName, colorIndex, seedKey }}
+          size={isNarrow ? 'small' : 'medium'}
         />
       }
       title={lookupName}

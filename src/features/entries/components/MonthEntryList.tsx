@@ -31,16 +31,18 @@ export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
   }
 
   const { month, entries, days, workLogs } = query.data;
-  const items = buildEntryListItems(entries, filter);
+  const visibleEntries = entries.filter((entry) => filter === 'all' || entry.kind === filter);
+  // A day with only a work log gets a header too, since the header is the way to edit it.
+  const extraDates = filter === 'all' ? workLogs.map((workLog) => workLog.date) : [];
+  const items = buildEntryListItems(visibleEntries, workLogs, extraDates);
   const missingKind = filter === 'all' || entries.length === 0 ? 'earning' : filter;
 
   return (
     <EntryList
       key={month}
       items={items}
-      workLogs={workLogs}
       ListHeaderComponent={
-        items.length > 0 && filter !== 'expense' ? (
+        visibleEntries.length > 0 && filter !== 'expense' ? (
           <Card style={styles.chartCard}>
             <DailyEarningsChart range={getMonthRange(month)} days={days} height={52} />
           </Card>

@@ -25,8 +25,7 @@ export function SearchResultList({ text, filter, onClear }: Props): ReactNode {
 
   return (
     <EntryList
-      items={buildEntryListItems(results.entries, filter)}
-      workLogs={results.workLogs}
+      items={buildEntryListItems(results.entries, results.workLogs)}
       onEndReached={results.hasMore ? () => setLimit(results.entries.length + PAGE_SIZE) : null}
       ListEmptyComponent={
         <QueryContent query={query}>

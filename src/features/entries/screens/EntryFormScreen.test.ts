@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildEarning, buildExpense } from '@test/builders';
+import {
+  buildEarning,
+  buildExpense,
+  buildRecurringExpense,
+  buildServiceRecord,
+  buildVehicle,
+} from '@test/builders';
 import {
   fillField,
   getButton,
@@ -37,6 +43,24 @@ describe('a new entry', () => {
   it('preselects the last used category', async () => {
     const expenses = [buildExpense({ categoryId: 'fees' }), buildExpense({ categoryId: 'food' })];
     await renderApp({ records: { expenses } });
+
+    await pressButton('+ Expense');
+
+    expect(screen.getByRole('radio', { name: 'Food' })).toBeChecked();
+  });
+
+  it('ignores generated expenses when it preselects a category', async () => {
+    await renderApp({
+      records: {
+        vehicles: [buildVehicle()],
+        expenses: [
+          buildExpense({ categoryId: 'food' }),
+          buildExpense({ id: 'service', categoryId: 'maintenance' }),
+        ],
+        serviceRecords: [buildServiceRecord({ expenseId: 'service' })],
+        recurringExpenses: [buildRecurringExpense({ nextDate: '2027-01-20' })],
+      },
+    });
 
     await pressButton('+ Expense');
 

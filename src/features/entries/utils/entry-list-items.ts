@@ -1,6 +1,8 @@
+import type { WorkLog } from '@/features/work-logs/schema';
 import type { CalendarDate } from '@/utils/dates';
+import { sumBy } from '@/utils/numbers';
 
-import type { EntryDetails, EntryFilter } from '../schema';
+import type { EntryDetails } from '../schema';
 import { getSignedCents } from './totals';
 
 interface DayItem {
@@ -8,6 +10,7 @@ interface DayItem {
   key: string;
   date: CalendarDate;
   subtotalCents: number;
+  workLog: WorkLog | undefined;
 }
 
 interface EntryItem {
@@ -20,29 +23,40 @@ interface EntryItem {
 
 export type EntryListItem = DayItem | EntryItem;
 
-/** Puts a header with the subtotal before each date's entries. `entries` is sorted by date. */
+/** Returns a header and the entries of each date, newest first. `extraDates` may have no entries. */
 export function buildEntryListItems(
   entries: readonly EntryDetails[],
-  filter: EntryFilter,
+  workLogs: readonly WorkLog[],
+  extraDates: readonly CalendarDate[] = [],
 ): EntryListItem[] {
-  const visibleEntries = entries.filter((entry) => filter === 'all' || entry.kind === filter);
-  const items: EntryListItem[] = [];
-  let dayItem: DayItem | undefined;
+  const workLogsByDate = new Map(workLogs.map((workLog) => [workLog.date, workLog]));
+  const entriesByDate = new Map<CalendarDate, EntryDetails[]>(extraDates.map((date) => [date, []]));
+  for (const entry of entries) {
+    const dayEntries = entriesByDate.get(entry.date) ?? [];
+    dayEntries.push(entry);
+    entriesByDate.set(entry.date, dayEntries);
+  }
 
-  visibleEntries.forEach((entry, index) => {
-    const { date } = entry;
-    if (dayItem?.date !== date) {
-      dayItem = { type: 'day', key: date, date, subtotalCents: 0 };
-      items.push(dayItem);
-    }
-    dayItem.subtotalCents += getSignedCents(entry);
-    items.push({
-      type: 'entry',
-      key: `${entry.kind}:${entry.id}`,
-      entry,
-      isFirst: visibleEntries[index - 1]?.date !== date,
-      isLast: visibleEntries[index + 1]?.date !== date,
-    });
-  });
-  return items;
+  return [...entriesByDate]
+    .sort(([firstDate], [secondDate]) => (firstDate < secondDate ? 1 : -1))
+    .flatMap(([date, dayEntries]): EntryListItem[] => [
+      {
+        type: 'day',
+        key: date,
+        date,
+        subtotalCents: sumBy(dayEntries, getSignedCents),
+        workLog: workLogsByDate.get(date),
+      },
+      ...dayEntries.map(buildEntryItem),
+    ]);
+}
+
+function buildEntryItem(entry: EntryDetails, index: number, dayEntries: EntryDetails[]): EntryItem {
+  return {
+    type: 'entry',
+    key: `${entry.kind}:${entry.id}`,
+    entry,
+    isFirst: index === 0,
+    isLast: index === dayEntries.length - 1,
+  };
 }

@@ -35,7 +35,7 @@ export function TodayCard({ earningsCents, workLog }: Props): ReactNode {
         <Metric
           label={home.todayEarnings}
           value={formatMoney(earningsCents)}
-          columnCount={3}
+          isFlexible
           testID="today-earnings"
         />
         <DailyTargetButton earningsCents={earningsCents} />

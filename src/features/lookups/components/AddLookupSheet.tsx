@@ -45,9 +45,9 @@ export function AddLookupSheet({ kind, activeLookups, onAdded, onClose }: Props)
   return (
     <FormSheet
       title={lookups[kind].add}
-      control={form.control}
+      form={form}
+      focusedField="name"
       saveLabel={common.add}
-      isSaveDisabled={form.isRunning}
       onSave={handleSave}
       onClose={onClose}
     >
@@ -55,7 +55,6 @@ export function AddLookupSheet({ kind, activeLookups, onAdded, onClose }: Props)
         control={form.control}
         name="name"
         label={common.name}
-        autoFocus
         autoCorrect={false}
         onSubmitEditing={handleSave}
       />

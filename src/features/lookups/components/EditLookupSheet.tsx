@@ -43,8 +43,7 @@ export function EditLookupSheet({ lookup, onClose }: Props): ReactNode {
   return (
     <FormSheet
       title={lookups[lookup.kind].edit}
-      control={form.control}
-      isSaveDisabled={form.isRunning}
+      form={form}
       onSave={() => handleSave(lookup.archived)}
       onClose={onClose}
     >

@@ -34,7 +34,8 @@ export function VehicleDetailScreen({
         )
       }
     >
-      <ScrollArea>
+      {/* A notification can replace vehicleId, and open sheets must not carry over. */}
+      <ScrollArea key={vehicleId}>
         <QueryContent query={query}>
           {(detail) =>
             detail ? (

@@ -27,6 +27,9 @@ export function useRecurringExpenseSync(): void {
   });
 
   useEffect(() => {
-    if (dueRules?.length) handleDueRules();
-  }, [dueRules]);
+    if (!dueRules?.length) return;
+    handleDueRules();
+    // Rules stay due after a failed transaction, and are retried at the next app open.
+    return services.subscribeToForeground(handleDueRules);
+  }, [dueRules, services]);
 }

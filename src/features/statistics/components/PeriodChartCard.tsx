@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { AmountChart, type AmountBar } from '@/components/ui/AmountChart';
+import { AmountChart } from '@/components/ui/AmountChart';
+import type { AmountBar } from '@/components/ui/BarPlot';
 import { Card } from '@/components/ui/Card';
 import { SpacedRow } from '@/components/ui/SpacedRow';
 import { DailyEarningsChart } from '@/features/entries/components/DailyEarningsChart';
@@ -9,7 +10,6 @@ import { calculateTotals } from '@/features/entries/utils/totals';
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import { useToday } from '@/providers/TodayProvider';
 import { addCalendarMonths, MONTHS_PER_YEAR, toCalendarMonth } from '@/utils/dates';
-import { capitalizeText } from '@/utils/text';
 
 import type { PeriodStatistics } from '../hooks/use-period-statistics';
 
@@ -25,7 +25,7 @@ export function PeriodChartCard({ period, days, totals }: PeriodStatistics): Rea
       const startDate = addCalendarMonths(period.startDate, index);
       const month = toCalendarMonth(startDate);
       return {
-        title: capitalizeText(formatDate(startDate, 'month')),
+        date: startDate,
         axisLabel: formatDate(startDate, 'narrowMonth'),
         amountCents: calculateTotals(days.filter((day) => toCalendarMonth(day.date) === month))
           .earningsCents,
@@ -43,6 +43,7 @@ export function PeriodChartCard({ period, days, totals }: PeriodStatistics): Rea
         <AmountChart
           title={statistics.monthlyEarnings}
           bars={buildMonthBars()}
+          dateStyle="month"
           height={CHART_HEIGHT}
         />
       ) : (

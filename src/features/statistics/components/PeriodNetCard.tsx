@@ -52,19 +52,19 @@ export function PeriodNetCard({
       metrics={
         <>
           <Metric
-            columnCount={3}
+            isFlexible
             label={statistics.perHour}
             value={formatRate(hourlyRate)}
             testID="hourly-rate"
           />
           <Metric
-            columnCount={3}
+            isFlexible
             label={perDistanceLabel}
             value={formatRate(distanceRate)}
             testID="distance-rate"
           />
           <Metric
-            columnCount={3}
+            isFlexible
             label={statistics.margin}
             value={marginPercent === null ? MISSING_VALUE : formatPercent(marginPercent)}
             testID="margin"

@@ -41,8 +41,8 @@ export function OdometerSheet({
 
   return (
     <FormSheet
-      control={form.control}
-      isSaveDisabled={form.isRunning}
+      form={form}
+      focusedField="odometerKm"
       onSave={handleSave}
       onClose={onClose}
       {...sheetProps}
@@ -52,7 +52,6 @@ export function OdometerSheet({
         name="odometerKm"
         label={vehicles.odometer}
         hint={hint}
-        autoFocus
         onSubmitEditing={handleSave}
       />
     </FormSheet>

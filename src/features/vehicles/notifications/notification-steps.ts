@@ -72,11 +72,7 @@ export async function deliverMissedNotifications(
 }
 
 /** Ignores a notification from before an edit that moved the notification time into the future. */
-export function recordReceipt(
-  { database, clock }: NotificationDependencies,
-  reminderId: string,
-): Promise<void> {
-  const now = clock.getNow();
+export function recordReceipt(database: Database, reminderId: string, now: Date): Promise<void> {
   return database.runTransaction(async (connection) => {
     const reminder = await findReminder(connection, reminderId);
     const fireAt = reminder && getNotificationTime(reminder);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useMessages } from '@/i18n/LocaleProvider';
+import { useDatabase } from '@/providers/DatabaseProvider';
 import { useServices } from '@/providers/services-context';
 import { useSettings } from '@/providers/SettingsProvider';
 import { useClockDate } from '@/providers/TodayProvider';
@@ -19,19 +20,22 @@ import { useNotifications } from './NotificationsProvider';
 /** Keeps statuses and notifications current, and handles taps. The navigator must be ready. */
 export function useReminderSync(): void {
   const navigation = useNavigation();
-  const { notifier, subscribeToForeground } = useServices();
+  const database = useDatabase();
+  const { clock, notifier, subscribeToForeground } = useServices();
   const { channelName } = useMessages().reminders;
   const { locale } = useSettings();
   const { enqueueStep } = useNotifications();
   const clockDate = useClockDate();
 
   const handleDelivery = useEffectEvent(({ reminderId }: NotificationData) => {
-    enqueueStep((dependencies) => recordReceipt(dependencies, reminderId));
+    // The write starts at once, because Android can report the foreground before the tap.
+    const receipt = recordReceipt(database, reminderId, clock.getNow());
+    enqueueStep(() => receipt);
   });
 
   const handleTap = useEffectEvent((data: NotificationData) => {
     handleDelivery(data);
-    enqueueStep(async ({ database }) => {
+    enqueueStep(async () => {
       const vehicle = await database.runQuery((connection) =>
         findVehicle(connection, data.vehicleId),
       );
@@ -45,7 +49,7 @@ export function useReminderSync(): void {
   });
 
   const handleDateChange = useEffectEvent(() => {
-    enqueueStep(({ database }) =>
+    enqueueStep(() =>
       database.runTransaction((connection) => updateReminderStatuses(connection, clockDate)),
     );
   });

@@ -97,6 +97,12 @@ describe('when the driver denies the permission', () => {
     expect(screen.getByText(BANNER_TEXT)).toBeVisible();
   });
 
+  it('also shows the banner on the vehicle list', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByText(BANNER_TEXT)).toBeVisible();
+  });
+
   it('links to the system settings', async () => {
     await pressButton('Open settings');
 

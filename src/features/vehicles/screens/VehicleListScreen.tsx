@@ -8,6 +8,7 @@ import { ScrollArea } from '@/components/ui/ScrollArea';
 import type { ScreenProps } from '@/config/routes';
 import { useMessages } from '@/i18n/LocaleProvider';
 
+import { NotificationsOffBanner } from '../components/NotificationsOffBanner';
 import { VehicleCard } from '../components/VehicleCard';
 import { useVehicleOverviews } from '../hooks/use-vehicle-overviews';
 
@@ -24,6 +25,7 @@ export function VehicleListScreen({ navigation }: ScreenProps<'VehicleList'>): R
       }
     >
       <ScrollArea>
+        {query.data?.some((overview) => overview.nextReminder) && <NotificationsOffBanner />}
         <QueryContent query={query}>
           {(overviews) =>
             overviews.length === 0 ? (

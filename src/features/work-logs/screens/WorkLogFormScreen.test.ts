@@ -78,6 +78,16 @@ it('edits the one record of a day from its header in Entries', async () => {
   expect(device.listRows('workLogs')).toMatchObject([{ date, durationMinutes: 120 }]);
 });
 
+it('lists a day that has a record but no entries', async () => {
+  await renderApp({
+    records: { workLogs: [buildWorkLog({ date: '2027-01-22', durationMinutes: 60 })] },
+  });
+
+  await openTab('Entries');
+
+  expect(screen.getByRole('button', { name: 'Yesterday: 1 h' })).toBeVisible();
+});
+
 it('deletes a record after a confirmation', async () => {
   const device = await renderApp({
     records: { workLogs: [buildWorkLog({ durationMinutes: 90 })] },
