@@ -23,6 +23,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first screen test on an empty Babel cache also compiles React Native.
   testTimeout: 120_000,
+  // Each test file leaves a copy of React Native on its worker's heap.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     createProject('ios', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/{test/acceptance,src/services/device}/*.test.{ts,tsx}']),

@@ -28,8 +28,8 @@ export function createPreviewServices(parameters: URLSearchParams): AppServices 
     ...portableServices,
     async openConnection() {
       const connection = await portableServices.openConnection();
-      // Each page access is slow in the browser's file system, so pages are large and cached.
-      await connection.execAsync('PRAGMA page_size = 32768; PRAGMA cache_size = -65536');
+      // Each page access is slow in the browser's file system, so pages are large.
+      await connection.execAsync('PRAGMA page_size = 32768');
       if (seedName) await seedEmptyDatabase(connection, seedName);
       return injectFaults(connection);
     },

@@ -9,12 +9,13 @@ import { MemoryConnection } from './fakes/sql-connection';
 export async function createTestDatabase(records = {}) {
   const connection = await MemoryConnection.openConnection();
   const database = await openDatabase(connection);
-  await replaceAllRecords(connection, {
+  const allRecords = {
     buckets: buildBuckets(),
     platforms: [buildPlatform()],
     categories: buildSeedCategories(),
     ...records,
-  });
+  };
+  await database.runTransaction(() => replaceAllRecords(connection, allRecords));
   return { connection, database, listRows: (table) => listRows(connection, table) };
 }
 

@@ -6,6 +6,9 @@ import { getSingleRow } from './get-single-row';
 import { migrateDatabase } from './migrate-database';
 import { runInTransaction } from './transaction';
 
+// Allocated on demand. An import of a large ledger would thrash the default cache of 2 MiB.
+const MAX_CACHE_KIB = 32_768;
+
 /** A task uses the connection that it receives. Calling the `Database` from a task deadlocks. */
 export type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
 
@@ -22,7 +25,9 @@ export interface Database {
  */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection);
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await connection.execAsync(
+    `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -${MAX_CACHE_KIB}`,
+  );
 
   const enqueueTask = createTaskQueue();
   const changes = createEventEmitter();

@@ -8,6 +8,7 @@ import { useId } from 'react';
 
 import type { DatabaseTask } from '@/database/database';
 import { useDatabase } from '@/providers/DatabaseProvider';
+import type { SqlConnection } from '@/services/sql-connection';
 
 /** Reruns `task` after every commit. When `queryKey` changes, the previous data stays meanwhile. */
 export function useDatabaseQuery<Data>(
@@ -23,12 +24,27 @@ export function useDatabaseQuery<Data>(
 }
 
 /** Runs `task` once per mount, for the initial values of a form. */
-export function useSnapshotQuery<Data>(task: DatabaseTask<Data>): UseQueryResult<Data> {
+export function useSnapshotQuery<Data>(
+  task: DatabaseTask<Data>,
+  initialData?: Data,
+): UseQueryResult<Data> {
   const database = useDatabase();
   return useQuery({
     queryKey: ['snapshot', useId()],
     queryFn: () => database.runQuery(task),
     staleTime: 'static',
     gcTime: 0,
+    initialData,
   });
+}
+
+/** Reads the record that a form edits. Without an `id`, the data is null from the first render. */
+export function useRecordSnapshot<Data>(
+  id: string | undefined,
+  findRecord: (connection: SqlConnection, id: string) => Promise<Data | null>,
+): UseQueryResult<Data | null> {
+  return useSnapshotQuery(
+    async (connection) => (id ? findRecord(connection, id) : null),
+    id ? undefined : null,
+  );
 }

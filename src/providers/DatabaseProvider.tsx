@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 
 import type { Database } from '@/database/database';
@@ -6,6 +6,9 @@ import type { Database } from '@/database/database';
 import { useRequiredContext } from './use-required-context';
 
 const DatabaseContext = createContext<Database | null>(null);
+
+// The default scheduler is a zero-delay timer, which can hold a result back by a frame.
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 function createQueryClient(): QueryClient {
   // The default networkMode pauses queries while the phone is offline.

@@ -14,9 +14,9 @@ export type StartupResult = { settings: Settings } & (
 
 /** Never rejects. A failure still carries settings, for the language and theme of its screen. */
 export async function startApp(services: AppServices): Promise<StartupResult> {
+  const databasePromise = services.openConnection().then(openDatabase);
   const defaultSettings = createDefaultSettings(services.getDeviceLocale());
   const settingsPromise = loadSettings(services.storage, defaultSettings);
-  const databasePromise = services.openConnection().then(openDatabase);
   const fontsPromise = services.appearance.loadFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
 
   try {

@@ -46,7 +46,8 @@ CREATE TABLE earnings (
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL
 ) STRICT;
-CREATE INDEX earningsByDate ON earnings (date, platformId, amountCents);
+-- The indexes on date cover totals and search, so a scan of them reads no table rows.
+CREATE INDEX earningsByDate ON earnings (date, platformId, amountCents, normalizedNote);
 CREATE INDEX earningsByPlatform ON earnings (platformId);
 
 CREATE TABLE expenses (
@@ -61,7 +62,7 @@ CREATE TABLE expenses (
   createdAt TEXT NOT NULL,
   updatedAt TEXT NOT NULL
 ) STRICT;
-CREATE INDEX expensesByDate ON expenses (date, categoryId, amountCents);
+CREATE INDEX expensesByDate ON expenses (date, categoryId, amountCents, normalizedNote);
 CREATE INDEX expensesByCategory ON expenses (categoryId);
 
 CREATE TABLE buckets (

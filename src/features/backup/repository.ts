@@ -85,7 +85,10 @@ function assignColorIndex(lookup: Row, index: number): Row {
   return { ...lookup, colorIndex: lookup.colorIndex ?? index };
 }
 
-/** Binds all rows as one JSON array, since each statement costs three native calls. */
+/**
+ * Binds all rows as one JSON array, since each statement costs three native calls. Converting a
+ * tuple to JSONB parses it once instead of once per column.
+ */
 async function insertRows(connection: SqlConnection, table: TableName, rows: Row[]): Promise<void> {
   const columns = Object.keys(RECORD_SCHEMAS[table].shape);
   const normalizedColumn = NORMALIZED_COLUMNS[table];
@@ -98,8 +101,9 @@ async function insertRows(connection: SqlConnection, table: TableName, rows: Row
 
   const targetColumns = normalizedColumn ? [...columns, normalizedColumn.name] : columns;
   await connection.runAsync(
-    `INSERT INTO ${table} (${quoteColumns(targetColumns)})
-     SELECT ${targetColumns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
+    `WITH tuples AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${table} (${quoteColumns(targetColumns)})
+     SELECT ${targetColumns.map((_, index) => `value ->> ${index}`).join(', ')} FROM tuples`,
     [JSON.stringify(tuples)],
   );
 }

@@ -17,20 +17,20 @@ const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
 const NO_LIMIT = -1;
 
 /** Newest first. CROSS JOIN fixes the join order, so that SQLite walks the indexes on date. */
-function buildDetailsQuery(condition: string): string {
+function buildDetailsQuery(earningCondition: string, expenseCondition = earningCondition): string {
   return `
     SELECT 'earning' AS kind, entry.id, amountCents, date, note, entry.createdAt AS createdAt,
       updatedAt, platformId AS lookupId, NULL AS vehicleId, NULL AS recurringExpenseId,
       platforms.name AS lookupName, colorIndex, NULL AS seedKey, NULL AS vehicleName
     FROM earnings AS entry CROSS JOIN platforms ON platforms.id = platformId
-    WHERE ${condition}
+    WHERE ${earningCondition}
     UNION ALL
     SELECT 'expense' AS kind, entry.id, amountCents, date, note, entry.createdAt,
-      updatedAt, categoryId, vehicleId, recurringExpenseId,
+      updatedAt, categoryId AS lookupId, vehicleId, recurringExpenseId,
       categories.name, colorIndex, seedKey, vehicles.name
     FROM expenses AS entry CROSS JOIN categories ON categories.id = categoryId
     LEFT JOIN vehicles ON vehicles.id = vehicleId
-    WHERE ${condition}
+    WHERE ${expenseCondition}
     ORDER BY date DESC, createdAt DESC`;
 }
 
@@ -54,18 +54,19 @@ export function searchEntries(
   { text, filter, range = ALL_DATES, limit = NO_LIMIT }: EntrySearch,
 ): Promise<EntryDetails[]> {
   const parameters = [limit, filter, range.startDate, range.endDate];
-  const conditions = ["?2 IN ('all', kind)", 'date BETWEEN ?3 AND ?4'];
-  for (const word of normalizeText(text).split(' ')) {
-    parameters.push(word);
-    const placeholder = `?${parameters.length}`;
-    conditions.push(
-      `(instr(normalizedName, ${placeholder}) OR instr(normalizedNote, ${placeholder}))`,
+  const words = normalizeText(text).split(' ');
+  const wordPlaceholders = words.map((_, index) => `?${parameters.length + index + 1}`);
+
+  function buildCondition(lookupTable: string): string {
+    const wordConditions = wordPlaceholders.map(
+      (word) => `(instr(normalizedNote, ${word})
+        OR lookupId IN (SELECT id FROM ${lookupTable} WHERE instr(normalizedName, ${word})))`,
     );
+    return ["?2 IN ('all', kind)", 'date BETWEEN ?3 AND ?4', ...wordConditions].join(' AND ');
   }
-  return connection.getAllAsync(
-    `${buildDetailsQuery(conditions.join(' AND '))} LIMIT ?1`,
-    parameters,
-  );
+
+  const source = buildDetailsQuery(buildCondition('platforms'), buildCondition('categories'));
+  return connection.getAllAsync(`${source} LIMIT ?1`, [...parameters, ...words]);
 }
 
 /** Returns one row per date that has entries, oldest first. */

@@ -6,7 +6,6 @@ import { RecentDateField } from '@/components/form/RecentDateField';
 import { TextField } from '@/components/form/TextField';
 import { Columns } from '@/components/ui/Columns';
 import { LookupField } from '@/features/lookups/components/LookupField';
-import type { Lookup } from '@/features/lookups/schema';
 import { VehicleField } from '@/features/vehicles/components/VehicleField';
 import { useRecordFormActions } from '@/hooks/use-record-form-actions';
 import { useMessages } from '@/i18n/LocaleProvider';
@@ -14,16 +13,17 @@ import type { CalendarDate } from '@/utils/dates';
 
 import { useDeleteEntry } from '../hooks/use-delete-entry';
 import { useEntryForm } from '../hooks/use-entry-form';
-import type { EntryFormData } from '../hooks/use-entry-form-data';
+import type { EntryFormOptions } from '../hooks/use-entry-form-options';
 import { useSaveEntry } from '../hooks/use-save-entry';
-import { LOOKUP_KINDS, type EntryKind } from '../schema';
+import { LOOKUP_KINDS, type Entry, type EntryKind } from '../schema';
 import { findDefaultLookup, findDefaultVehicle } from '../utils/entry-defaults';
 
-interface Props extends EntryFormData {
+interface Props extends EntryFormOptions {
   title: string;
   kind: EntryKind;
   initialDate?: CalendarDate;
-  lookups: readonly Lookup[];
+  /** Null for a new entry. */
+  entry: Entry | null;
 }
 
 export function EntryForm({

@@ -31,6 +31,7 @@ export function EntryList({ items, ...listProps }: Props): ReactNode {
     <FlatList
       data={items}
       renderItem={renderItem}
+      initialNumToRender={8}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -18,10 +18,12 @@ interface MonthEntries {
 
 export function useMonthEntries(month: CalendarMonth): UseQueryResult<MonthEntries> {
   const range = getMonthRange(month);
-  return useDatabaseQuery(['monthEntries', month], async (connection) => ({
-    month,
-    entries: await listEntries(connection, range),
-    days: await listDailyTotals(connection, range),
-    workLogs: await listWorkLogs(connection, range),
-  }));
+  return useDatabaseQuery(['monthEntries', month], async (connection) => {
+    const [entries, days, workLogs] = await Promise.all([
+      listEntries(connection, range),
+      listDailyTotals(connection, range),
+      listWorkLogs(connection, range),
+    ]);
+    return { month, entries, days, workLogs };
+  });
 }

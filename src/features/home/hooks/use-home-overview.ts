@@ -27,17 +27,20 @@ export function useHomeOverview(): UseQueryResult<HomeOverview> {
 
   return useDatabaseQuery(['homeOverview', month, today, clockDate], async (connection) => {
     const range = getMonthRange(month);
-    const days = await listDailyTotals(connection, range);
-    const daysWithToday =
+    const [days, todayTotals, todayWorkLog, reminders] = await Promise.all([
+      listDailyTotals(connection, range),
       month === currentMonth
-        ? days
-        : await listDailyTotals(connection, { startDate: today, endDate: today });
-    const [nextReminder] = sortByUrgency(await listOpenReminders(connection), clockDate);
+        ? null
+        : listDailyTotals(connection, { startDate: today, endDate: today }),
+      findWorkLog(connection, today),
+      listOpenReminders(connection),
+    ]);
+    const [nextReminder] = sortByUrgency(reminders, clockDate);
     return {
       range,
       days,
-      todayEarningsCents: getEarningsOnDate(daysWithToday, today),
-      todayWorkLog: await findWorkLog(connection, today),
+      todayEarningsCents: getEarningsOnDate(todayTotals ?? days, today),
+      todayWorkLog,
       nextReminder,
     };
   });

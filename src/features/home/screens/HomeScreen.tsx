@@ -5,9 +5,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { ExportPrompt } from '@/features/backup/components/ExportPrompt';
 import { AddEntryButtons } from '@/features/entries/components/AddEntryButtons';
+import { EntryDataPrefetch } from '@/features/entries/components/EntryDataPrefetch';
 import { MonthStepper } from '@/features/entries/components/MonthStepper';
 import { useHideSplashScreen } from '@/hooks/use-hide-splash-screen';
 import { useMessages } from '@/i18n/LocaleProvider';
+import { toCalendarMonth } from '@/utils/dates';
 
 import { MonthChartCard } from '../components/MonthChartCard';
 import { NetBalanceCard } from '../components/NetBalanceCard';
@@ -36,6 +38,7 @@ export function HomeScreen(): ReactNode {
               <NextReminderCard reminder={nextReminder} />
               <MonthChartCard range={range} days={days} />
               <ExportPrompt />
+              <EntryDataPrefetch month={toCalendarMonth(range.startDate)} />
             </>
           )}
         </QueryContent>

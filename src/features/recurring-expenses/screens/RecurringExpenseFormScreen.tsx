@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import type { ScreenProps } from '@/config/routes';
 import { useLookups } from '@/features/lookups/hooks/use-lookups';
-import { useSnapshotQuery } from '@/hooks/use-database-query';
+import { useRecordSnapshot } from '@/hooks/use-database-query';
 import { useMessages } from '@/i18n/LocaleProvider';
 
 import { RecurringExpenseForm } from '../components/RecurringExpenseForm';
@@ -15,9 +15,7 @@ export function RecurringExpenseFormScreen({
   const { ruleId } = route.params;
   const { recurringExpenses } = useMessages();
   const categoriesQuery = useLookups('category');
-  const ruleQuery = useSnapshotQuery(async (connection) =>
-    ruleId ? findRecurringExpense(connection, ruleId) : null,
-  );
+  const ruleQuery = useRecordSnapshot(ruleId, findRecurringExpense);
   const title = ruleId ? recurringExpenses.editTitle : recurringExpenses.newTitle;
 
   return (

@@ -23,9 +23,14 @@ export function usePeriodStatistics(period: Period): UseQueryResult<PeriodStatis
   const today = useToday();
 
   return useDatabaseQuery(['periodStatistics', period, today], async (connection) => {
-    const days = await listDailyTotals(connection, period);
+    const [days, previousDays, workLogs, platformTotals, categoryTotals] = await Promise.all([
+      listDailyTotals(connection, period),
+      listDailyTotals(connection, getComparisonRange(period, today)),
+      listWorkLogs(connection, period),
+      listLookupTotals(connection, 'platform', period),
+      listLookupTotals(connection, 'category', period),
+    ]);
     const elapsedDays = days.filter((day) => day.date <= today);
-    const previousDays = await listDailyTotals(connection, getComparisonRange(period, today));
     return {
       period,
       days,
@@ -34,9 +39,9 @@ export function usePeriodStatistics(period: Period): UseQueryResult<PeriodStatis
         calculateTotals(elapsedDays).netCents,
         calculateTotals(previousDays).netCents,
       ),
-      workLogs: await listWorkLogs(connection, period),
-      platformTotals: await listLookupTotals(connection, 'platform', period),
-      categoryTotals: await listLookupTotals(connection, 'category', period),
+      workLogs,
+      platformTotals,
+      categoryTotals,
     };
   });
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import type { ScreenProps } from '@/config/routes';
-import { useSnapshotQuery } from '@/hooks/use-database-query';
+import { useRecordSnapshot } from '@/hooks/use-database-query';
 import { useMessages } from '@/i18n/LocaleProvider';
 
 import { VehicleForm } from '../components/VehicleForm';
@@ -11,9 +11,7 @@ import { findVehicle } from '../vehicle-repository';
 export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactNode {
   const { vehicleId } = route.params;
   const { vehicles } = useMessages();
-  const query = useSnapshotQuery(async (connection) =>
-    vehicleId ? findVehicle(connection, vehicleId) : null,
-  );
+  const query = useRecordSnapshot(vehicleId, findVehicle);
   const title = vehicleId ? vehicles.editTitle : vehicles.newTitle;
 
   return (

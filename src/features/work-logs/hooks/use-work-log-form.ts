@@ -7,9 +7,9 @@ import { useValidatedForm, type ValidatedForm } from '@/hooks/use-validated-form
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import { convertFromKm, convertToKm } from '@/utils/distance';
 
-import { MAX_DURATION_MINUTES, MINUTES_PER_HOUR, type WorkLog } from '../schema';
+import { MAX_DURATION_MINUTES, type WorkLog } from '../schema';
 import { useTripDistanceSchema } from './use-trip-distance-schema';
-import { splitDuration } from '../utils/duration';
+import { combineDuration, splitDuration } from '../utils/duration';
 
 type WorkLogFormInput = Record<
   'hours' | 'minutes' | 'distanceKm' | 'odometerKm' | 'vehicleId',
@@ -50,7 +50,7 @@ export function useWorkLogForm(
     })
     .transform(({ hours, minutes, ...values }) => ({
       ...values,
-      durationMinutes: Math.round((hours ?? 0) * MINUTES_PER_HOUR) + (minutes ?? 0) || null,
+      durationMinutes: combineDuration(hours ?? 0, minutes ?? 0),
     }))
     .refine((values) => values.durationMinutes !== null || values.distanceKm !== null, {
       path: ['hours'],
