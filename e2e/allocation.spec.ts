@@ -4,7 +4,7 @@ import { test } from './app-page';
 
 test.beforeEach(({ app }) => app.launchApp());
 
-test('check 5: splits 100.01 by the default percentages', async ({ app, page }) => {
+test('splits 100.01 by the default percentages', async ({ app, page }) => {
   await app.addEntry('+ Earning', '100.01', 'Platform A');
 
   await app.openTab('Allocation');
@@ -19,7 +19,7 @@ test('check 5: splits 100.01 by the default percentages', async ({ app, page }) 
   ]);
 });
 
-test('check 6: enables Save only at a total of 100', async ({ app, page }) => {
+test('enables Save only at a total of 100', async ({ app, page }) => {
   await app.openTab('Allocation');
   await app.pressButton('Edit percentages');
 

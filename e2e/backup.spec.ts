@@ -12,7 +12,7 @@ test.beforeEach(async ({ app }) => {
   await app.pressButton(/^Settings/);
 });
 
-test('check 11: an import restores a deleted vehicle exactly', async ({ app }) => {
+test('an import restores a deleted vehicle exactly', async ({ app }) => {
   const originalJson = await app.downloadFile(/^Export/);
   await app.openTab('Vehicle');
   await app.pressButton('Edit');
@@ -28,7 +28,7 @@ test('check 11: an import restores a deleted vehicle exactly', async ({ app }) =
   expect(parseRecords(await app.downloadFile(/^Export/))).toEqual(parseRecords(originalJson));
 });
 
-test('check 12: invalid JSON shows the error and changes nothing', async ({ app }) => {
+test('invalid JSON shows the error and changes nothing', async ({ app }) => {
   const originalJson = await app.downloadFile(/^Export/);
 
   await app.uploadFile(/^Import/, 'This is not JSON');

@@ -20,14 +20,14 @@ test.beforeEach(async ({ app, page }) => {
   await page.getByTestId('odometer').waitFor();
 });
 
-test('check 8: a service record raises the odometer', async ({ app, page }) => {
+test('a service record raises the odometer', async ({ app, page }) => {
   await addService(app, '12,300', '80.00');
 
   await expect(page.getByTestId('odometer')).toHaveText('12,300');
   await expect(page.getByTestId('lifetime-cost')).toHaveText('$80.00');
 });
 
-test('check 9: an odometer reminder becomes due on Home', async ({ app, page }) => {
+test('an odometer reminder becomes due on Home', async ({ app, page }) => {
   await app.pressButton('Add reminder');
   await app.pressButton('Oil change');
   await app.fillField('Due odometer', '15000');
@@ -39,7 +39,7 @@ test('check 9: an odometer reminder becomes due on Home', async ({ app, page }) 
   await expect(page.getByTestId('next-reminder')).toHaveText(/Oil change.*Due/);
 });
 
-test('check 10: a notification opens the vehicle detail', async ({ app }) => {
+test('a notification opens the vehicle detail', async ({ app }) => {
   await app.pressButton('Add reminder');
   await app.fillField('Title', 'Insurance');
   await app.pressButton(/^Due date/);

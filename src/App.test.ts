@@ -38,6 +38,16 @@ describe('category seeding', () => {
   });
 });
 
+it('keeps the splash screen while the figures are loading', async () => {
+  const device = await createTestDevice({ records: {} });
+  await device.storage.setItem('categoriesSeeded', 'true');
+  jest.spyOn(device.connection, 'getAllAsync').mockReturnValue(new Promise(() => {}));
+
+  await launchApp(device);
+
+  expect(device.appearance.hideSplashScreen).not.toHaveBeenCalled();
+});
+
 it('hides the splash screen once Home has its figures', async () => {
   const device = await renderApp();
 

@@ -1,19 +1,11 @@
 import minimalBackup from './fixtures/minimal-backup.json';
-import { openTab, pressButton } from './interactions';
-import { renderApp } from './render-app';
+import { pressButton } from './interactions';
 
 /** Returns the JSON of a backup with only the required fields, after `editBackup` has mutated it. */
 export function buildBackupJson(editBackup = () => {}) {
   const backup = structuredClone(minimalBackup);
   editBackup(backup);
   return JSON.stringify(backup, null, 2);
-}
-
-export async function openSettings(options = {}) {
-  const device = await renderApp({ records: {}, ...options });
-  await openTab('More');
-  await pressButton('Settings');
-  return device;
 }
 
 export async function pickBackupFile(device, content) {

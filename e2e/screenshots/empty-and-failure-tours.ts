@@ -54,7 +54,7 @@ export async function captureFailureStates({
   await app.pressButton(common.save);
   await captureScreen('write');
   await app.pressButtons(common.back, common.discardDialog.confirmLabel);
-  await app.openTab(common.tabs.entries);
+  await app.openTab(common.tabs.allocation);
   await captureScreen('read');
 
   await app.page.reload();

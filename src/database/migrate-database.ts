@@ -5,7 +5,7 @@ import { INITIAL_SCHEMA } from './migrations/001-initial-schema';
 import { runInTransaction } from './transaction';
 
 /** `PRAGMA user_version` is the count of applied migrations. Never edit a released one. */
-export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
 
 export class NewerDatabaseError extends Error {}
 

@@ -7,18 +7,11 @@ import {
 import { useRef } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
-import { useMessages } from '@/i18n/LocaleProvider';
-import { useFeedback } from '@/providers/FeedbackProvider';
+import { useConfirmDiscard } from './use-confirm-discard';
 
 interface DiscardGuard {
   /** Leaves without asking, after a save or a deletion. `action` defaults to going back. */
   closeForm: (action?: NavigationAction) => void;
-}
-
-export function useConfirmDiscard(): () => Promise<boolean> {
-  const { common } = useMessages();
-  const { requestConfirmation } = useFeedback();
-  return () => requestConfirmation({ tone: 'warning', ...common.discardDialog });
 }
 
 /** Asks before any kind of back navigation discards the unsaved input of a form. */

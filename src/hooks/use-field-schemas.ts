@@ -15,7 +15,7 @@ import { isWithinLength, STORABLE_TEXT } from '@/utils/text';
 /** Parses the typed text of one field into `Value`, or fails with a localized message. */
 export type FieldSchema<Value> = z.ZodType<Value, z.ZodTypeDef, string>;
 
-export interface FieldSchemas {
+interface FieldSchemas {
   createAmountSchema: (minimumCents?: 0 | 1) => FieldSchema<number>;
   createNumberSchema: (limits: NumberLimits) => FieldSchema<number>;
   createTextSchema: (maxLength: number, emptyMessage?: string) => FieldSchema<string>;

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSettings } from '@test/backup-files';
 import { buildEarning, buildReminder, buildVehicle } from '@test/builders';
 import { fillField, pressButton, selectOption } from '@test/interactions';
 import { renderApp } from '@test/render-app';
+import { openSettings } from '@test/settings-screen';
 
 describe('a first run on a pt-BR device', () => {
   let device;
@@ -65,6 +65,10 @@ describe('after a change to Spanish', () => {
 
   it('translates the scheduled notifications', () => {
     expect(device.notifier.scheduled[0].body).toMatch(/^Honda CG 160 · Vence el /);
+  });
+
+  it('translates the notification channel', () => {
+    expect(device.notifier.channelName).toBe('Recordatorios de servicio');
   });
 
   it('translates the quick actions', () => {

@@ -9,7 +9,7 @@ import type { Messages } from './messages/en';
 import { createMoneyFormatters, type MoneyFormatters } from './money-formatters';
 import { createNumberFormatters, type NumberFormatters } from './number-formatters';
 
-export type Formatters = MoneyFormatters & DateFormatters & NumberFormatters;
+type Formatters = MoneyFormatters & DateFormatters & NumberFormatters;
 
 const LocaleContext = createContext<{ messages: Messages; formatters: Formatters } | null>(null);
 

@@ -10,10 +10,14 @@ function isLanguage(languageCode: string): languageCode is Language {
   return languageCode in CATALOGS;
 }
 
+export function findCatalogLanguage(locale: string): Language | null {
+  const [languageCode = ''] = locale.toLowerCase().split('-');
+  return isLanguage(languageCode) ? languageCode : null;
+}
+
 /** A language without a catalog gets English text, and keeps its own number and date formats. */
 export function getLanguage(locale: string): Language {
-  const [languageCode = ''] = locale.toLowerCase().split('-');
-  return isLanguage(languageCode) ? languageCode : 'en';
+  return findCatalogLanguage(locale) ?? 'en';
 }
 
 export function getMessages(locale: string): Messages {

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { parseDeepLink } from '@/config/deep-links';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { useServices } from '@/providers/services-context';
+import { runBestEffort } from '@/utils/run-best-effort';
 
 /** Registers the quick actions, and opens each deep link's form on top of Home. */
 export function useDeepLinks(): void {
@@ -22,11 +23,12 @@ export function useDeepLinks(): void {
   });
 
   useEffect(() => {
-    void links.consumeInitialUrl().then(handleUrl);
+    void runBestEffort('open the initial URL', links.consumeInitialUrl().then(handleUrl));
     return links.subscribeToUrls(handleUrl);
   }, [links]);
 
   useEffect(() => {
-    void links.setQuickActions({ 'add-earning': earning.add, 'add-expense': expense.add });
+    const titles = { 'add-earning': earning.add, 'add-expense': expense.add };
+    void runBestEffort('register the quick actions', links.setQuickActions(titles));
   }, [links, earning, expense]);
 }

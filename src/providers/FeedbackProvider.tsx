@@ -21,7 +21,7 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-export interface ConfirmationOptions {
+interface ConfirmationOptions {
   tone: 'destructive' | 'warning' | 'success';
   title: string;
   message: string;

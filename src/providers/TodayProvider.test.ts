@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSettings } from '@test/backup-files';
 import { buildEarning } from '@test/builders';
 import { fillField, openTab, pressButton, selectOption } from '@test/interactions';
 import { resumeApp } from '@test/render-app';
+import { openSettings } from '@test/settings-screen';
 
 describe('at 02:10, with the day ending at 04:00', () => {
   let device;

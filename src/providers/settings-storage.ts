@@ -2,7 +2,7 @@ import { settingsSchema, type Settings } from '@/config/settings';
 import type { DeviceLocale } from '@/services/app-services';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-// One key per setting: concurrent updates cannot overwrite each other, and damage stays local.
+// One key per setting: updates cannot overwrite each other, and a corrupt value resets only itself.
 const KEY_PREFIX = 'settings.';
 const STORAGE_KEYS = Object.keys(settingsSchema.shape).map((name) => KEY_PREFIX + name);
 

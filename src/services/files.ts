@@ -1,4 +1,4 @@
-export interface SharedFile {
+interface SharedFile {
   name: string;
   content: string;
   type: 'json' | 'csv';

@@ -7,6 +7,7 @@ import { getMessages } from '@/i18n/catalogs';
 import { createDefaultSettings, loadSettings } from '@/providers/settings-storage';
 import type { AppServices } from '@/services/app-services';
 import { FONT_ASSETS } from '@/theme/typography';
+import { runBestEffort } from '@/utils/run-best-effort';
 
 export type StartupResult = { settings: Settings } & (
   { ok: true; database: Database } | { ok: false; failure: 'startup' | 'newerDatabase' }
@@ -17,7 +18,10 @@ export async function startApp(services: AppServices): Promise<StartupResult> {
   const databasePromise = services.openConnection().then(openDatabase);
   const defaultSettings = createDefaultSettings(services.getDeviceLocale());
   const settingsPromise = loadSettings(services.storage, defaultSettings);
-  const fontsPromise = services.appearance.loadFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const fontsPromise = runBestEffort(
+    'load the fonts',
+    services.appearance.loadFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS }),
+  );
 
   try {
     const [settings, database] = await Promise.all([

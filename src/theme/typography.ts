@@ -28,7 +28,6 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Text that is already large, or sits in a bar of fixed height, grows less with the font scale. */
 export const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
-  display: 1.2,
   title: 1.3,
   metric: 1.5,
   heading: 1.6,

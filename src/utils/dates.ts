@@ -54,6 +54,10 @@ export function getWeekdayIndex(date: CalendarDate): number {
   return getISODay(toLocalInstant(date)) - 1;
 }
 
+export function getEarlierDate(firstDate: CalendarDate, secondDate: CalendarDate): CalendarDate {
+  return firstDate < secondDate ? firstDate : secondDate;
+}
+
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return toCalendarDate(addDays(toLocalInstant(date), dayCount));
 }

@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface EventEmitter<Event> {
+interface EventEmitter<Event> {
   subscribe: (listener: (event: Event) => void) => Unsubscribe;
   emit: (event: Event) => void;
 }

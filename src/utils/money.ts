@@ -12,7 +12,7 @@ export interface MoneyNotation {
   decimalSeparator: DecimalSeparator;
 }
 
-export type NetSign = 'profit' | 'zero' | 'loss';
+type NetSign = 'profit' | 'zero' | 'loss';
 
 const LEADING_CURRENCY_SYMBOL = /^[A-Z]{0,2}[$€£¥₹]/i;
 
@@ -29,7 +29,7 @@ export function parseAmountCents(
 }
 
 /** An amount pasted from a platform's app carries a currency symbol or code at one end. */
-function removeCurrency(text: string, { currency, currencySymbol }: MoneyNotation): string {
+export function removeCurrency(text: string, { currency, currencySymbol }: MoneyNotation): string {
   if (LEADING_CURRENCY_SYMBOL.test(text)) return text.replace(LEADING_CURRENCY_SYMBOL, '');
   for (const affix of [currency, currencySymbol]) {
     if (text.startsWith(affix)) return text.slice(affix.length);

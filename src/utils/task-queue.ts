@@ -1,4 +1,4 @@
-export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in order. A task that awaits its own queue deadlocks. */
 export function createTaskQueue(): EnqueueTask {

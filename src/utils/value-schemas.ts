@@ -11,7 +11,7 @@ const TIMESTAMP = z.datetimeRegex({ offset: true, local: true });
 // TIMESTAMP accepts any digits in the offset, and Date does not.
 const PARSABLE_OFFSET = /T[\d:.]+(Z|[+-][01]\d:?[0-5]\d)?$/;
 
-function createTextSchema(minLength: number, maxLength: number): z.ZodType<string> {
+function createStoredTextSchema(minLength: number, maxLength: number): z.ZodType<string> {
   return z.string().superRefine((text, context) => {
     if (text.trim().length < minLength) {
       context.addIssue({ code: 'too_small', type: 'string', minimum: minLength, inclusive: true });
@@ -38,7 +38,7 @@ export const timestampSchema = z
   .regex(SUPPORTED_YEAR)
   .regex(PARSABLE_OFFSET);
 export const amountCentsSchema = z.number().int().positive().max(MAX_AMOUNT_CENTS);
-export const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
+export const nameSchema = createStoredTextSchema(1, MAX_NAME_LENGTH);
 /** Accepts longer text than the forms do, because a backup may come from another program. */
-export const titleSchema = createTextSchema(1, MAX_NOTE_LENGTH);
-export const noteSchema = createOptionalSchema(createTextSchema(0, MAX_NOTE_LENGTH));
+export const titleSchema = createStoredTextSchema(1, MAX_NOTE_LENGTH);
+export const noteSchema = createOptionalSchema(createStoredTextSchema(0, MAX_NOTE_LENGTH));

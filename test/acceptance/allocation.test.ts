@@ -4,7 +4,7 @@ import { buildEarning } from '@test/builders';
 import { fillField, getButton, openTab, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
-it('check 5: splits 100.01 by the default percentages', async () => {
+it('splits 100.01 by the default percentages', async () => {
   await renderApp({ records: { earnings: [buildEarning({ amountCents: 10_001 })] } });
 
   await openTab('Allocation');
@@ -17,7 +17,7 @@ it('check 5: splits 100.01 by the default percentages', async () => {
   expect(screen.getByTestId('bucket-profit')).toHaveTextContent('$45.01');
 });
 
-describe('check 6: percentages must total 100', () => {
+describe('percentages must total 100', () => {
   beforeEach(async () => {
     await renderApp();
     await openTab('Allocation');

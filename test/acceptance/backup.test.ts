@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { importBackupFile, openSettings, pickBackupFile } from '@test/backup-files';
+import { importBackupFile, pickBackupFile } from '@test/backup-files';
 import {
   buildEarning,
   buildExpense,
@@ -10,6 +10,7 @@ import {
 } from '@test/builders';
 import { dumpDatabase } from '@test/database';
 import { openTab, pressButton } from '@test/interactions';
+import { openSettings } from '@test/settings-screen';
 
 let device;
 let originalData;
@@ -33,7 +34,7 @@ beforeEach(async () => {
   originalData = dumpDatabase(device.connection);
 });
 
-describe('check 11: export, delete the vehicle, then import', () => {
+describe('export, delete the vehicle, then import', () => {
   beforeEach(async () => {
     await pressButton('Export');
     await openTab('Vehicle');
@@ -55,7 +56,7 @@ describe('check 11: export, delete the vehicle, then import', () => {
   });
 });
 
-it('check 12: invalid JSON shows the error and changes nothing', async () => {
+it('invalid JSON shows the error and changes nothing', async () => {
   await pickBackupFile(device, 'This is not JSON');
 
   expect(screen.getByText('Backup file is invalid or from a newer version')).toBeVisible();

@@ -12,7 +12,7 @@ function expectTotals({ earnings, expenses, net, netColor }) {
   expect(screen.getByTestId('net-total')).toHaveStyle({ color: COLORS.light[netColor] });
 }
 
-describe('check 1: empty first run', () => {
+describe('empty first run', () => {
   it('shows zero totals with a gray net', async () => {
     await renderApp();
 
@@ -26,7 +26,7 @@ describe('check 1: empty first run', () => {
   });
 });
 
-describe('check 2: an earning on a new platform', () => {
+describe('an earning on a new platform', () => {
   beforeEach(async () => {
     await renderApp();
     await pressButton('+ Earning');
@@ -48,7 +48,7 @@ describe('check 2: an earning on a new platform', () => {
   });
 });
 
-it('check 3: an expense turns the net red', async () => {
+it('an expense turns the net red', async () => {
   await renderApp({ records: { earnings: [buildEarning({ amountCents: 15_000 })] } });
 
   await pressButton('+ Expense');
@@ -59,7 +59,7 @@ it('check 3: an expense turns the net red', async () => {
   expectTotals({ earnings: '$150.00', expenses: '$200.00', net: '−$50.00', netColor: 'negative' });
 });
 
-it('check 4: editing the expense brings the net to a gray zero', async () => {
+it('editing the expense brings the net to a gray zero', async () => {
   await renderApp({
     records: {
       earnings: [buildEarning({ amountCents: 15_000 })],
@@ -76,7 +76,7 @@ it('check 4: editing the expense brings the net to a gray zero', async () => {
   expectTotals({ earnings: '$150.00', expenses: '$150.00', net: '$0.00', netColor: 'neutral' });
 });
 
-it('check 7: an amount of 0 shows an inline error and creates no record', async () => {
+it('an amount of 0 shows an inline error and creates no record', async () => {
   const device = await renderApp({ records: {} });
 
   await pressButton('+ Earning');

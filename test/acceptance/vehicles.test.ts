@@ -4,7 +4,7 @@ import { buildReminder, buildVehicle } from '@test/builders';
 import { openTab, pressButton, runAndFlush } from '@test/interactions';
 import { addDateReminder, fillNewService, openVehicleDetail } from '@test/vehicle-screens';
 
-it('check 8: a service record raises the odometer and the lifetime cost', async () => {
+it('a service record raises the odometer and the lifetime cost', async () => {
   await openVehicleDetail();
 
   await fillNewService({ odometer: '12,300', cost: '80.00' });
@@ -14,7 +14,7 @@ it('check 8: a service record raises the odometer and the lifetime cost', async 
   expect(screen.getByTestId('lifetime-cost')).toHaveTextContent('$80.00');
 });
 
-it('check 9: an odometer reminder becomes due and appears on Home', async () => {
+it('an odometer reminder becomes due and appears on Home', async () => {
   const device = await openVehicleDetail({
     vehicles: [buildVehicle({ odometerKm: 12_300 })],
     reminders: [buildReminder({ dueDate: null, dueOdometerKm: 15_000 })],
@@ -28,7 +28,7 @@ it('check 9: an odometer reminder becomes due and appears on Home', async () => 
   expect(screen.getByTestId('next-reminder')).toHaveTextContent(/Oil change.*400 km left.*Due/);
 });
 
-describe('check 10: a date reminder', () => {
+describe('a date reminder', () => {
   let notifier;
 
   beforeEach(async () => {

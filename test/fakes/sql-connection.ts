@@ -38,10 +38,9 @@ export class MemoryConnection implements SqlConnection {
     this.database.exec(source);
   }
 
-  async runAsync(source: string, parameters: SqlValue[]): Promise<{ changes: number }> {
+  async runAsync(source: string, parameters: SqlValue[]): Promise<void> {
     this.recordStatement(source);
     this.database.run(source, parameters);
-    return { changes: this.database.getRowsModified() };
   }
 
   async getAllAsync<Row>(source: string, parameters: SqlValue[]): Promise<Row[]> {

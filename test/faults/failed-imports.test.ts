@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildBackupJson,
-  importBackupFile,
-  openSettings,
-  pickBackupFile,
-} from '@test/backup-files';
+import { buildBackupJson, importBackupFile, pickBackupFile } from '@test/backup-files';
 import { buildEarning, buildReminder, buildVehicle } from '@test/builders';
 import { dumpDatabase } from '@test/database';
 import { pressButton } from '@test/interactions';
+import { openSettings } from '@test/settings-screen';
 
 const records = {
   earnings: [buildEarning()],

@@ -6,6 +6,7 @@ import { useFormatters } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/dimensions';
 import { useColors } from '@/theme/ThemeProvider';
 import { TYPOGRAPHY } from '@/theme/typography';
+import { removeCurrency } from '@/utils/money';
 
 import type { FieldProps } from './field-props';
 import { FieldError } from './FieldError';
@@ -45,7 +46,7 @@ export function AmountField<Input extends FieldValues, Output>({
           ref={ref}
           aria-label={label}
           value={value}
-          onChangeText={onChange}
+          onChangeText={(text) => onChange(removeCurrency(text, notation))}
           placeholder={formatAmountInput(0)}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLayout } from '@/hooks/use-layout';
 import { useMessages } from '@/i18n/LocaleProvider';
+import { useFeedback } from '@/providers/FeedbackProvider';
 
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -30,6 +31,10 @@ export function FormScreen({
 }: Props): ReactNode {
   const { common } = useMessages();
   const { isLargeText } = useLayout();
+  const { hideToast } = useFeedback();
+
+  // A toast from the previous screen would read as the result of this form.
+  useEffect(() => hideToast(), [hideToast]);
 
   // With large text, two buttons in the footer would leave no room above the keyboard.
   const secondaryButton = secondaryAction && (

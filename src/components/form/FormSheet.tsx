@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldPath, type FieldValues } from 'react-hook-form';
 
-import { useConfirmDiscard } from '@/hooks/use-discard-guard';
+import { useConfirmDiscard } from '@/hooks/use-confirm-discard';
 import type { ValidatedForm } from '@/hooks/use-validated-form';
 import { useMessages } from '@/i18n/LocaleProvider';
 

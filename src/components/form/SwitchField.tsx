@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { SPACING } from '@/theme/dimensions';
 import { useColors } from '@/theme/ThemeProvider';
 
 import type { FieldProps } from './field-props';
@@ -12,6 +11,7 @@ interface Props<Input extends FieldValues, Output> extends FieldProps<Input, Out
   subtitle: string;
 }
 
+/** The whole row is the control, and the native switch only shows its state. */
 export function SwitchField<Input extends FieldValues, Output>({
   control,
   name,
@@ -22,18 +22,25 @@ export function SwitchField<Input extends FieldValues, Output>({
   const { field } = useController({ control, name });
   return (
     <ListRow
+      role="switch"
+      aria-label={label}
+      aria-checked={field.value}
       title={label}
       subtitle={subtitle}
+      onPress={() => field.onChange(!field.value)}
       value={
-        <Switch
-          aria-label={label}
-          value={field.value}
-          onValueChange={field.onChange}
-          hitSlop={SPACING.md}
-          trackColor={{ false: colors.neutral, true: colors.primary }}
-          thumbColor={colors.onPrimary}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={field.value}
+            trackColor={{ false: colors.neutral, true: colors.primary }}
+            thumbColor={colors.onPrimary}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

@@ -96,7 +96,6 @@ export function AmountChart({ title, bars, dateStyle, height }: Props): ReactNod
 
 const useStyles = createStylesHook((colors) => ({
   chart: { pointerEvents: 'box-only' },
-  plot: { overflow: 'hidden' },
   axis: { height: 16, marginTop: 6 },
   axisLabel: { position: 'absolute', width: AXIS_LABEL_WIDTH, marginLeft: -AXIS_LABEL_WIDTH / 2 },
   tooltipTrack: { position: 'absolute', top: -SPACING.md, left: 0, right: 0, flexDirection: 'row' },

@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 // Fits a long word, such as "Mantenimiento", on one line.
 const MIN_TEXT_WIDTH = 110;
 
-interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+interface Props extends Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   title: string;
   titleVariant?: 'label' | 'metric';
   subtitle?: ReactNode;

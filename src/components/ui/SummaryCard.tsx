@@ -13,7 +13,7 @@ import { SpacedRow } from './SpacedRow';
 import { Text } from './Text';
 
 // An upper bound on the mean glyph width of a formatted amount in Inter Bold, in em.
-const MEAN_GLYPH_WIDTH = 0.6;
+const MEAN_GLYPH_WIDTH_EM = 0.6;
 
 interface Props {
   label: string;
@@ -41,7 +41,7 @@ export function SummaryCard({
 }: Props): ReactNode {
   const styles = useStyles();
   const { cardContentWidth } = useLayout();
-  const fittingFontSize = Math.floor(cardContentWidth / (value.length * MEAN_GLYPH_WIDTH));
+  const fittingFontSize = Math.floor(cardContentWidth / (value.length * MEAN_GLYPH_WIDTH_EM));
   const fontSize = Math.min(TYPOGRAPHY.display.fontSize, fittingFontSize);
 
   return (

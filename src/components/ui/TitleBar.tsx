@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { MIN_TOUCH_TARGET, SPACING } from '@/theme/dimensions';
 
@@ -19,11 +20,16 @@ export interface TitleBarProps {
 export function TitleBar({ title, isTabRoot, accessory }: TitleBarProps): ReactNode {
   const navigation = useNavigation();
   const { common } = useMessages();
+  const { isNarrow } = useLayout();
 
   if (isTabRoot) {
     return (
       <SpacedRow style={styles.tabRootBar}>
-        <Text role="heading" variant="title" style={styles.largeTitle}>
+        <Text
+          role="heading"
+          variant="title"
+          style={[styles.largeTitle, isNarrow && styles.narrowTitle]}
+        >
           {title}
         </Text>
         {accessory}
@@ -53,6 +59,7 @@ export function TitleBar({ title, isTabRoot, accessory }: TitleBarProps): ReactN
 const styles = StyleSheet.create({
   tabRootBar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.sm },
   largeTitle: { paddingVertical: 6 },
+  narrowTitle: { fontSize: 24 },
   pushedBar: {
     flexDirection: 'row',
     alignItems: 'center',

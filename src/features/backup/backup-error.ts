@@ -4,7 +4,7 @@ import { FileTooLargeError } from '@/services/files';
 
 import type { TableName } from './record-set';
 
-export type FileCause =
+type FileCause =
   | 'unreadable'
   | 'tooLarge'
   | 'notJson'
@@ -13,7 +13,7 @@ export type FileCause =
   | 'exportDate'
   | 'percentTotal';
 
-export type FieldCause =
+type FieldCause =
   | 'missing'
   | 'invalid'
   | 'notPositive'
@@ -54,7 +54,7 @@ export function createFieldError(
 }
 
 /** Classifies any error from picking, reading or parsing a backup file. */
-export function getProblem(error: unknown): BackupProblem {
+export function classifyBackupError(error: unknown): BackupProblem {
   if (error instanceof BackupError) return error.problem;
   return { scope: 'file', cause: error instanceof FileTooLargeError ? 'tooLarge' : 'unreadable' };
 }

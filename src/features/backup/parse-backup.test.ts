@@ -118,8 +118,9 @@ describe('a refused file', () => {
 });
 
 it('reports progress while it validates a large file', async () => {
+  const otherRecordCount = 12;
   const json = buildBackupJson((backup) => {
-    backup.earnings = Array.from({ length: 1_988 }, (_, index) => ({
+    backup.earnings = Array.from({ length: 2_000 - otherRecordCount }, (_, index) => ({
       ...backup.earnings[0],
       id: `${index}`,
     }));

@@ -5,7 +5,7 @@ import { BACKUP_FORMAT, BACKUP_SCHEMA_VERSION } from './backup-format';
 import { TABLE_NAMES } from './record-set';
 import { readTableAsJson } from './repository';
 
-/** Run it as one database task, so that no write lands between two tables. */
+/** Run it as one database task, so that no write commits between two table reads. */
 export async function serializeBackup(
   connection: SqlConnection,
   settings: Settings,

@@ -27,9 +27,6 @@ export const expenseSchema = entrySchema.extend({
   recurringExpenseId: createOptionalSchema(idSchema),
 });
 
-export type Earning = z.output<typeof earningSchema>;
-export type Expense = z.output<typeof expenseSchema>;
-
 export type EntryKind = 'earning' | 'expense';
 
 export const ENTRY_FILTERS = ['all', 'earning', 'expense'] as const;

@@ -3,7 +3,7 @@ export interface Guide {
   summary: string;
   /** The label of the button that puts the guide to use. */
   actionLabel: string;
-  /** Markdown with "##" headings, bold text, lists and "> " examples. No images or links. */
+  /** Markdown with "##" and "###" headings, bold text, lists and quotes only. */
   body: string;
 }
 

@@ -7,7 +7,7 @@ const TABLES: Record<LookupKind, string> = { platform: 'platforms', category: 'c
 
 type LookupRow = Omit<Lookup, 'archived' | 'isUsed'> & { archived: 0 | 1; isUsed: 0 | 1 };
 
-export interface NewLookup extends LookupKey {
+interface NewLookup extends LookupKey {
   name: string;
   createdAt: string;
   seedKey?: SeedKey;

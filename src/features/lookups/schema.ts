@@ -19,7 +19,6 @@ export const categorySchema = lookupSchema.extend({
   seedKey: createOptionalSchema(z.enum(SEED_KEYS)),
 });
 
-export type Platform = z.output<typeof platformSchema>;
 export type Category = z.output<typeof categorySchema>;
 
 export type LookupKind = 'platform' | 'category';

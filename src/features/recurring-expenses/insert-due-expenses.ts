@@ -4,7 +4,7 @@ import type { SqlConnection } from '@/services/sql-connection';
 import type { CalendarDate } from '@/utils/dates';
 
 import { listDueRecurringExpenses, upsertRecurringExpense } from './repository';
-import { getOccurrenceAfter } from './utils/recurrence';
+import { calculateDueOccurrences } from './utils/recurrence';
 
 /** Run it in a transaction: advancing `nextDate` with the inserts makes each happen exactly once. */
 export async function insertDueExpenses(
@@ -15,8 +15,8 @@ export async function insertDueExpenses(
   const now = clock.getNow().toISOString();
 
   for (const rule of await listDueRecurringExpenses(connection, today)) {
-    let date = rule.nextDate;
-    while (date <= today) {
+    const { dueDates, nextDate } = calculateDueOccurrences(rule, today);
+    for (const date of dueDates) {
       await upsertEntry(connection, {
         kind: 'expense',
         id: generateId(),
@@ -29,8 +29,7 @@ export async function insertDueExpenses(
         createdAt: now,
         updatedAt: now,
       });
-      date = getOccurrenceAfter(rule, date);
     }
-    await upsertRecurringExpense(connection, { ...rule, nextDate: date });
+    await upsertRecurringExpense(connection, { ...rule, nextDate });
   }
 }

@@ -18,7 +18,7 @@ export const recurringExpenseSchema = z.object({
   frequency: z.enum(FREQUENCIES),
   /** Holds the day of the month, which `nextDate` loses in a shorter month. */
   anchorDate: calendarDateSchema,
-  /** The first occurrence that has not become an expense yet. It only moves forward. */
+  /** The first occurrence that has not become an expense yet. */
   nextDate: calendarDateSchema,
   createdAt: timestampSchema,
 });

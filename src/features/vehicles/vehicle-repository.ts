@@ -3,7 +3,7 @@ import type { SqlConnection } from '@/services/sql-connection';
 
 import type { Vehicle } from './schema';
 
-export interface DependentCounts {
+interface DependentCounts {
   serviceRecordCount: number;
   reminderCount: number;
 }
@@ -40,7 +40,7 @@ export async function upsertVehicle(connection: SqlConnection, vehicle: Vehicle)
   );
 }
 
-/** A reading below the current odometer is history, and changes nothing. */
+/** Ignores an `odometerKm` below the stored value. */
 export async function raiseOdometer(
   connection: SqlConnection,
   id: string,

@@ -4,6 +4,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
+import { runBestEffort } from '@/utils/run-best-effort';
+
 import type { NativeAppearance } from '../app-services';
 
 export const deviceAppearance: NativeAppearance = {
@@ -11,7 +13,7 @@ export const deviceAppearance: NativeAppearance = {
   loadFonts: loadAsync,
   applyTheme(preference, backgroundColor) {
     Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
-    void setBackgroundColorAsync(backgroundColor);
+    void runBestEffort('set the root background color', setBackgroundColorAsync(backgroundColor));
   },
   hideSplashScreen: SplashScreen.hide,
 };

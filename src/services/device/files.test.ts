@@ -53,8 +53,13 @@ describe('pickTextFile', () => {
     expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: true });
   });
 
-  it('returns the text and deletes the cached copy', async () => {
+  it('returns the text', async () => {
     expect(await deviceFiles.pickTextFile(100)).toBe('{}');
+  });
+
+  it('deletes the cached copy', async () => {
+    await deviceFiles.pickTextFile(100);
+
     expect(file.delete).toHaveBeenCalledTimes(1);
   });
 

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 
 import { DatePickerDialog } from '@/components/ui/DatePickerDialog';
 import { PeriodStepper } from '@/components/ui/PeriodStepper';
-import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
+import { useDateLabels } from '@/hooks/use-date-labels';
+import { useMessages } from '@/i18n/LocaleProvider';
 import { useToday } from '@/providers/TodayProvider';
 import { addCalendarDays, type CalendarDate } from '@/utils/dates';
 
@@ -13,14 +14,14 @@ interface Props {
 
 export function DayStepper({ date, onChange }: Props): ReactNode {
   const { allocation, common } = useMessages();
-  const { formatDate } = useFormatters();
+  const { formatShortDate } = useDateLabels();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
     <>
       <PeriodStepper
-        title={date === today ? common.today : formatDate(date, 'dayMonth')}
+        title={date === today ? common.today : formatShortDate(date)}
         titleAction={{ label: common.date, onPress: () => setIsPickerOpen(true) }}
         previous={{
           label: allocation.previousDay,

@@ -16,7 +16,7 @@ export interface AllocatedBucket extends Bucket {
   monthCents: number;
 }
 
-export interface DayAllocation {
+interface DayAllocation {
   date: CalendarDate;
   earningsCents: number;
   buckets: AllocatedBucket[];

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEarning } from '@test/builders';
+import { buildBuckets, buildEarning } from '@test/builders';
 import { fillField, getButton, getField, openTab, pickDate, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render-app';
 
-async function openAllocation(earnings = []) {
-  const device = await renderApp({ records: { earnings } });
+async function openAllocation(earnings = [], buckets = buildBuckets()) {
+  const device = await renderApp({ records: { earnings, buckets } });
   await openTab('Allocation');
   return device;
 }
@@ -48,7 +48,10 @@ it('shows the month so far as the sum of the daily splits', async () => {
 
 describe('the editor', () => {
   beforeEach(async () => {
-    await openAllocation([buildEarning({ amountCents: 10_000 })]);
+    await openAllocation(
+      [buildEarning({ amountCents: 10_000 })],
+      buildBuckets([30, 10, 5, 5, 10, 40]),
+    );
     await pressButton('Edit percentages');
   });
 
@@ -57,7 +60,7 @@ describe('the editor', () => {
     await pressButton('Decrease Profit');
     await pressButton('Save');
 
-    expect(screen.getByTestId('bucket-fuel')).toHaveTextContent('$26.00');
+    expect(screen.getByTestId('bucket-fuel')).toHaveTextContent('$31.00');
   });
 
   it('restores the default split', async () => {

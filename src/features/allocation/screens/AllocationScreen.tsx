@@ -41,29 +41,26 @@ export function AllocationScreen({ navigation }: ScreenProps<'Allocation'>): Rea
         <QueryContent query={query}>
           {({ date, earningsCents, buckets }) => (
             <>
-              {earningsCents > 0 ? (
-                <SummaryCard
-                  label={allocation.earnedOn(formatWeekdayDate(date))}
-                  value={formatMoney(earningsCents)}
-                >
-                  <BucketBar buckets={buckets} />
-                </SummaryCard>
-              ) : (
-                <SummaryCard
-                  label={allocation.noEarnings}
-                  value={formatMoney(0)}
-                  valueColor="neutral"
-                  action={
+              <SummaryCard
+                label={
+                  earningsCents > 0
+                    ? allocation.earnedOn(formatWeekdayDate(date))
+                    : allocation.noEarnings
+                }
+                value={formatMoney(earningsCents)}
+                valueColor={earningsCents > 0 ? 'text' : 'neutral'}
+                action={
+                  earningsCents === 0 && (
                     <Button
                       size="small"
                       label={entries.earning.add}
                       onPress={() => navigation.navigate('EntryForm', { kind: 'earning', date })}
                     />
-                  }
-                >
-                  <BucketBar buckets={buckets} />
-                </SummaryCard>
-              )}
+                  )
+                }
+              >
+                <BucketBar buckets={buckets} />
+              </SummaryCard>
               <ListCard>
                 {buckets.map((bucket) => (
                   <BucketRow key={bucket.key} bucket={bucket} date={date} />

@@ -4,6 +4,7 @@ import { useMessages } from '@/i18n/LocaleProvider';
 import { useFeedback } from '@/providers/FeedbackProvider';
 import { useServices } from '@/providers/services-context';
 import { useSettings, useUpdateSettings } from '@/providers/SettingsProvider';
+import { runBestEffort } from '@/utils/run-best-effort';
 
 import type { Backup, ProgressListener } from '../backup-format';
 import { replaceAllRecords } from '../repository';
@@ -28,17 +29,20 @@ export function useApplyBackup(): (backup: Backup, onProgress: ProgressListener)
       await files.writeDocument(restorePointName, currentData);
       await replaceAllRecords(connection, records, onProgress);
     }).catch(async (error: unknown) => {
-      await files.deleteDocument(restorePointName);
+      await runBestEffort('delete the restore point', files.deleteDocument(restorePointName));
       throw error;
     });
 
     try {
       await updateSettings(settings);
-      await deleteOtherRestorePoints(services, restorePointName);
       // The imported settings may have changed the language.
       showToast({ message: getMessages(settings.locale).backup.imported });
     } catch {
       showToast({ message: settingsFailed, isError: true });
     }
+    await runBestEffort(
+      'delete older restore points',
+      deleteOtherRestorePoints(services, restorePointName),
+    );
   };
 }

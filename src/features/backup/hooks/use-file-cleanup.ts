@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useServices } from '@/providers/services-context';
+import { runBestEffort } from '@/utils/run-best-effort';
 
 import { deleteExpiredRestorePoints } from '../restore-points';
 import { RESTORE_POINT_QUERY_KEY } from './use-restore-point';
@@ -13,11 +14,11 @@ export function useFileCleanup(): void {
 
   useEffect(() => {
     async function expireRestorePoints(): Promise<void> {
-      await deleteExpiredRestorePoints(services);
+      await runBestEffort('delete expired restore points', deleteExpiredRestorePoints(services));
       await queryClient.invalidateQueries({ queryKey: RESTORE_POINT_QUERY_KEY });
     }
 
-    void services.files.deleteSharedFiles();
+    void runBestEffort('delete shared files', services.files.deleteSharedFiles());
     void expireRestorePoints();
     return services.subscribeToForeground(expireRestorePoints);
   }, [services, queryClient]);

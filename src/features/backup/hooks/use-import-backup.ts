@@ -27,7 +27,7 @@ type ReadText = () => Promise<string | null>;
 export function useImportBackup(): BackupImport {
   const { files } = useServices();
   const { isRunning, runAction } = useExclusiveAction(useMessages().backup.importFailed);
-  const { showRefusal, confirmReplacement } = useImportDialogs();
+  const { showInvalidFileDialog, confirmReplacement } = useImportDialogs();
   const applyBackup = useApplyBackup();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
 
@@ -38,7 +38,7 @@ export function useImportBackup(): BackupImport {
   }
 
   async function importBackup(readText: ReadText): Promise<void> {
-    const backup = await readBackup(readText).catch(showRefusal);
+    const backup = await readBackup(readText).catch(showInvalidFileDialog);
     setProgress(null);
     if (!backup || !(await confirmReplacement(backup))) return;
     await applyBackup(backup, (fraction) => setProgress({ phase: 'importing', fraction })).finally(

@@ -3,14 +3,14 @@ import { useDatabase } from '@/providers/DatabaseProvider';
 import { useFeedback } from '@/providers/FeedbackProvider';
 import { toCalendarDate } from '@/utils/dates';
 
-import { getProblem } from '../backup-error';
+import { classifyBackupError } from '../backup-error';
 import type { Backup } from '../backup-format';
 import { RecordCountTable } from '../components/RecordCountTable';
 import { countRecords } from '../repository';
 import { describeProblem } from '../utils/describe-problem';
 
 interface ImportDialogs {
-  showRefusal: (error: unknown) => Promise<void>;
+  showInvalidFileDialog: (error: unknown) => Promise<void>;
   confirmReplacement: (backup: Backup) => Promise<boolean>;
 }
 
@@ -21,11 +21,11 @@ export function useImportDialogs(): ImportDialogs {
   const { requestConfirmation } = useFeedback();
 
   return {
-    async showRefusal(error) {
+    async showInvalidFileDialog(error) {
       await requestConfirmation({
         tone: 'warning',
         title: messages.invalidFile,
-        message: describeProblem(getProblem(error), backupProblems),
+        message: describeProblem(classifyBackupError(error), backupProblems),
         confirmLabel: common.ok,
         cancelLabel: null,
       });

@@ -4,7 +4,7 @@ import { normalizeText } from '@/utils/text';
 
 import { collectIds, type RecordSet } from '../record-set';
 
-/** Clears optional links that lead nowhere, and values that belong to the exporting phone. */
+/** Nulls dangling optional references and every `notificationId`, and infers missing seed keys. */
 export function normalizeRecords(records: RecordSet): RecordSet {
   const vehicleIds = collectIds(records.vehicles);
   const ruleIds = collectIds(records.recurringExpenses);

@@ -61,9 +61,15 @@ export function EntryForm({
 
   function handleSaveAndAddAnother(): void {
     form.submitForm(async (values) => {
-      await saveEntry(values);
-      form.reset({ ...form.getValues(), amountCents: '', note: '' }, { keepFieldsRef: true });
+      // Clearing before the write keeps the digits that the driver types during it.
+      const typedValues = form.getValues();
+      form.reset({ ...typedValues, amountCents: '', note: '' }, { keepFieldsRef: true });
       form.setFocus('amountCents');
+      await saveEntry(values).catch((error: unknown) => {
+        form.setValue('amountCents', typedValues.amountCents, { shouldDirty: true });
+        form.setValue('note', typedValues.note);
+        throw error;
+      });
     });
   }
 

@@ -8,8 +8,9 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { useSelectedMonth } from '@/providers/SelectedMonthProvider';
+import { useToday } from '@/providers/TodayProvider';
 import { SPACING } from '@/theme/dimensions';
-import { getMonthRange } from '@/utils/dates';
+import { getEarlierDate, getMonthRange } from '@/utils/dates';
 
 import { DailyEarningsChart } from './DailyEarningsChart';
 import { EntryList } from './EntryList';
@@ -20,6 +21,7 @@ import { buildEntryListItems } from '../utils/entry-list-items';
 export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
   const navigation = useNavigation();
   const messages = useMessages().entries;
+  const today = useToday();
   const query = useMonthEntries(useSelectedMonth().month);
 
   if (!query.isSuccess) {
@@ -31,6 +33,7 @@ export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
   }
 
   const { month, entries, days, workLogs } = query.data;
+  const range = getMonthRange(month);
   const visibleEntries = entries.filter((entry) => filter === 'all' || entry.kind === filter);
   // A day with only a work log gets a header too, since the header is the way to edit it.
   const extraDates = filter === 'all' ? workLogs.map((workLog) => workLog.date) : [];
@@ -44,7 +47,7 @@ export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
       ListHeaderComponent={
         visibleEntries.length > 0 && filter !== 'expense' ? (
           <Card style={styles.chartCard}>
-            <DailyEarningsChart range={getMonthRange(month)} days={days} height={52} />
+            <DailyEarningsChart range={range} days={days} height={52} />
           </Card>
         ) : null
       }
@@ -54,7 +57,11 @@ export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
           title={entries.length === 0 ? messages.emptyMonth : messages[missingKind].emptyFilter}
           action={{
             label: messages[missingKind].add,
-            onPress: () => navigation.navigate('EntryForm', { kind: missingKind }),
+            onPress: () =>
+              navigation.navigate('EntryForm', {
+                kind: missingKind,
+                date: getEarlierDate(range.endDate, today),
+              }),
           }}
         />
       }

@@ -7,14 +7,17 @@ import { useSelectedMonth } from '@/providers/SelectedMonthProvider';
 import { getMonthRange, getYear, shiftMonth } from '@/utils/dates';
 import { capitalizeText } from '@/utils/text';
 
+// The longest title and month name, "Registros" and "Septiembre", need this much on one line.
+const MIN_WIDTH_FOR_FULL_NAME = 350;
+
 export function MonthStepper(): ReactNode {
   const { entries } = useMessages();
   const { formatDate } = useFormatters();
-  const { isNarrow } = useLayout();
+  const isAbbreviated = useLayout().contentWidth < MIN_WIDTH_FOR_FULL_NAME;
   const { month, currentMonth, selectMonth } = useSelectedMonth();
 
   const { startDate } = getMonthRange(month);
-  const monthName = capitalizeText(formatDate(startDate, isNarrow ? 'shortMonth' : 'month'));
+  const monthName = capitalizeText(formatDate(startDate, isAbbreviated ? 'shortMonth' : 'month'));
 
   return (
     <PeriodStepper

@@ -7,8 +7,8 @@ import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import type { Totals } from '../utils/totals';
 
 // The widths that decide whether an amount and its icon tile fit in half of a card.
-const TILE_WIDTH = 52;
-const MEAN_GLYPH_WIDTH = 11.5;
+const TILE_WIDTH_PX = 52;
+const MEAN_GLYPH_WIDTH_PX = 11.5;
 
 interface Props {
   totals: Totals;
@@ -23,7 +23,7 @@ export function TotalsMetrics({ totals, testIdSuffix }: Props): ReactNode {
   const earnings = formatMoney(totals.earningsCents);
   const expenses = formatMoney(totals.expensesCents);
   const hasTiles =
-    TILE_WIDTH + Math.max(earnings.length, expenses.length) * MEAN_GLYPH_WIDTH <=
+    TILE_WIDTH_PX + Math.max(earnings.length, expenses.length) * MEAN_GLYPH_WIDTH_PX <=
     cardContentWidth / 2;
 
   return (

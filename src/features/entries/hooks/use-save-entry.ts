@@ -18,7 +18,7 @@ export function useSaveEntry(
   const { clock, generateId } = useServices();
   const { saved, savedOn } = useMessages().entries[kind];
   const { formatDate } = useFormatters();
-  const { month, currentMonth } = useSelectedMonth();
+  const { month, currentMonth, selectMonth } = useSelectedMonth();
   const { showToast } = useFeedback();
 
   return async (values) => {
@@ -33,10 +33,14 @@ export function useSaveEntry(
       upsertEntry(connection, { ...base, ...values, updatedAt: now }),
     );
 
-    const entryMonth = toCalendarMonth(values.date);
-    const isInAnotherMonth = entryMonth !== month || entryMonth !== currentMonth;
+    const isInCurrentMonth = toCalendarMonth(values.date) === currentMonth;
+    // Staying on a past month would make the save look as if it had failed.
+    if (isInCurrentMonth) selectMonth(currentMonth);
     showToast({
-      message: isInAnotherMonth ? savedOn(formatDate(values.date, 'dayMonthYear')) : saved,
+      message:
+        isInCurrentMonth && month === currentMonth
+          ? saved
+          : savedOn(formatDate(values.date, 'dayMonthYear')),
     });
   };
 }

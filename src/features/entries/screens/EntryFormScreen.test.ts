@@ -49,18 +49,19 @@ describe('a new entry', () => {
     expect(screen.getByRole('radio', { name: 'Food' })).toBeChecked();
   });
 
-  it('ignores generated expenses when it preselects a category', async () => {
-    await renderApp({
-      records: {
-        vehicles: [buildVehicle()],
-        expenses: [
-          buildExpense({ categoryId: 'food' }),
-          buildExpense({ id: 'service', categoryId: 'maintenance' }),
-        ],
-        serviceRecords: [buildServiceRecord({ expenseId: 'service' })],
-        recurringExpenses: [buildRecurringExpense({ nextDate: '2027-01-20' })],
-      },
-    });
+  it.each([
+    ['a service', { serviceRecords: [buildServiceRecord({ expenseId: 'generated' })] }, {}],
+    [
+      'a recurring rule',
+      { recurringExpenses: [buildRecurringExpense()] },
+      { recurringExpenseId: 'rental' },
+    ],
+  ])('does not preselect the category of an expense from %s', async (_source, records, fields) => {
+    const expenses = [
+      buildExpense({ categoryId: 'food' }),
+      buildExpense({ id: 'generated', ...fields }),
+    ];
+    await renderApp({ records: { vehicles: [buildVehicle()], expenses, ...records } });
 
     await pressButton('+ Expense');
 
@@ -73,6 +74,26 @@ describe('a new entry', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('status')).toHaveTextContent('Earning saved');
+  });
+
+  it('returns Home from a past month to the month of the entry', async () => {
+    await renderApp({ records: {} });
+    await pressButton('Previous month');
+
+    await pressButton('+ Earning');
+    await fillField('Amount', '25');
+    await pressButton('Save');
+
+    expect(screen.getByTestId('net-total')).toHaveTextContent('$25.00');
+  });
+
+  it('keeps the amount when Save and add another fails', async () => {
+    const { connection } = await openNewEarning();
+    connection.failNextStatement(/COMMIT/);
+
+    await pressButton('Save and add another');
+
+    expect(getField('Amount')).toHaveDisplayValue('25');
   });
 
   it('writes one row for two taps on Save', async () => {
@@ -208,7 +229,9 @@ describe('an existing entry', () => {
 
     await pressButton('Save');
 
-    expect(device.listRows('earnings')).toMatchObject([{ amountCents: 380 }]);
+    expect(device.listRows('earnings')).toMatchObject([
+      { amountCents: 380, updatedAt: '2027-01-23T17:00:00.000Z' },
+    ]);
   });
 
   it('stays when its deletion is cancelled', async () => {

@@ -4,7 +4,6 @@ import Markdown, { type RenderRules } from 'react-native-markdown-display';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useOpenUrl } from '@/hooks/use-external-links';
 import { createStylesHook } from '@/theme/create-styles-hook';
 import { RADIUS, SPACING } from '@/theme/dimensions';
 import { FONT_FAMILY, TYPOGRAPHY } from '@/theme/typography';
@@ -35,17 +34,10 @@ const RULES: RenderRules = {
 
 export function GuideMarkdown({ children }: { children: string }): ReactNode {
   const styles = useStyles();
-  const openUrl = useOpenUrl();
 
-  // Returning false stops the library's own handler, which ignores a failure to open the link.
-  function handleLinkPress(url: string): boolean {
-    openUrl(url);
-    return false;
-  }
-
-  // The library's default styles hard-code light colors and font weights, so none is merged in.
+  // Without mergeStyle, each key replaces the library's default, which hard-codes light colors.
   return (
-    <Markdown style={styles} mergeStyle={false} rules={RULES} onLinkPress={handleLinkPress}>
+    <Markdown style={styles} mergeStyle={false} rules={RULES}>
       {children}
     </Markdown>
   );

@@ -21,7 +21,7 @@ interface HomeOverview {
 }
 
 export function useHomeOverview(): UseQueryResult<HomeOverview> {
-  const { month, currentMonth } = useSelectedMonth();
+  const { month } = useSelectedMonth();
   const today = useToday();
   const clockDate = useClockDate();
 
@@ -29,9 +29,7 @@ export function useHomeOverview(): UseQueryResult<HomeOverview> {
     const range = getMonthRange(month);
     const [days, todayTotals, todayWorkLog, reminders] = await Promise.all([
       listDailyTotals(connection, range),
-      month === currentMonth
-        ? null
-        : listDailyTotals(connection, { startDate: today, endDate: today }),
+      listDailyTotals(connection, { startDate: today, endDate: today }),
       findWorkLog(connection, today),
       listOpenReminders(connection),
     ]);
@@ -39,7 +37,7 @@ export function useHomeOverview(): UseQueryResult<HomeOverview> {
     return {
       range,
       days,
-      todayEarningsCents: getEarningsOnDate(todayTotals ?? days, today),
+      todayEarningsCents: getEarningsOnDate(todayTotals, today),
       todayWorkLog,
       nextReminder,
     };

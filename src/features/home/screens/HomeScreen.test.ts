@@ -17,7 +17,7 @@ describe('monthly totals', () => {
   });
 
   it('includes the first and last day of the month, and no other month', async () => {
-    const dates = ['2026-10-01', '2026-10-31', '2026-11-01'];
+    const dates = ['2026-09-30', '2026-10-01', '2026-10-31', '2026-11-01'];
     const earnings = dates.map((date) => buildEarning({ date, amountCents: 1_000 }));
     await renderApp({ now: '2026-11-01T12:00:00', records: { earnings } });
 

@@ -19,16 +19,18 @@ const CATEGORY_ICONS: Record<SeedKey, IconName> = {
 interface Props {
   lookup: Pick<Lookup, 'kind' | 'name' | 'colorIndex' | 'seedKey'>;
   size?: 'small' | 'medium';
+  /** Shows a category's icon without its tile. */
+  isPlain?: boolean;
 }
 
 /** A platform is its initial on its own color. A category is an icon. */
-export function LookupAvatar({ lookup, size }: Props): ReactNode {
+export function LookupAvatar({ lookup, size, isPlain }: Props): ReactNode {
   if (lookup.kind === 'platform') {
     const color = getSeriesColor(lookup.colorIndex);
     return <IconTile initial={getInitial(lookup.name)} color={color} size={size} />;
   }
 
   const icon = lookup.seedKey ? CATEGORY_ICONS[lookup.seedKey] : 'pricetag';
-  if (size === 'small') return <Icon name={icon} color="accent" size={22} />;
-  return <IconTile icon={icon} color="negative" />;
+  if (isPlain) return <Icon name={icon} color="accent" size={22} />;
+  return <IconTile icon={icon} color="negative" size={size} />;
 }

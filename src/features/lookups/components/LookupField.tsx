@@ -40,7 +40,7 @@ export function LookupField<Input extends FieldValues, Output>({
   const options = choices.map((lookup) => ({
     value: lookup.id,
     label: lookup.name,
-    icon: <LookupAvatar lookup={lookup} size="small" />,
+    icon: <LookupAvatar lookup={lookup} size="small" isPlain />,
   }));
 
   function handleChange(lookupId: string): void {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openSettings } from '@test/backup-files';
 import { buildCategory, buildExpense } from '@test/builders';
 import { fillField, pressButton } from '@test/interactions';
+import { openSettings } from '@test/settings-screen';
 
 let device;
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCategory, buildExpense, buildServiceRecord } from '@test/builders';
 import {
@@ -6,18 +6,18 @@ import {
   getField,
   openTab,
   pressButton,
-  runAndFlush,
+  pressElement,
   selectOption,
 } from '@test/interactions';
 import { fillNewService, openVehicleDetail } from '@test/vehicle-screens';
 
 async function saveServiceAsExpense(cost = '80') {
   await fillNewService({ cost });
-  await runAndFlush(() => fireEvent(getField('Also add to expenses'), 'valueChange', true));
+  await pressElement(getField('Also add to expenses'));
   await pressButton('Save');
 }
 
-it('treats a lower odometer as history', async () => {
+it('keeps the odometer when a service has a lower reading', async () => {
   await openVehicleDetail();
 
   await fillNewService({ odometer: '7000' });
@@ -53,6 +53,7 @@ describe('Also add to expenses', () => {
     await saveServiceAsExpense('0');
 
     expect(device.listRows('serviceRecords')).toMatchObject([{ costCents: 0, expenseId: null }]);
+    expect(device.listRows('expenses')).toEqual([]);
   });
 
   it('rolls back the expense when the service record fails', async () => {

@@ -11,6 +11,7 @@ import type { Lookup } from '@/features/lookups/schema';
 import { useRecordFormActions } from '@/hooks/use-record-form-actions';
 import { useMessages } from '@/i18n/LocaleProvider';
 
+import { useConfirmPastPayments } from '../hooks/use-confirm-past-payments';
 import { useDeleteRecurringExpense } from '../hooks/use-delete-recurring-expense';
 import { useRecurringExpenseForm } from '../hooks/use-recurring-expense-form';
 import { useSaveRecurringExpense } from '../hooks/use-save-recurring-expense';
@@ -24,12 +25,14 @@ interface Props {
 
 export function RecurringExpenseForm({ title, rule, categories }: Props): ReactNode {
   const { common, recurringExpenses: messages } = useMessages();
-  const form = useRecurringExpenseForm(rule);
+  const feesCategory = categories.find(({ seedKey, archived }) => seedKey === 'fees' && !archived);
+  const form = useRecurringExpenseForm(rule, feesCategory?.id);
   const { control } = form;
   const { field: frequencyField } = useController({ control, name: 'frequency' });
 
   const actions = useRecordFormActions(form, {
     record: rule,
+    confirmSave: useConfirmPastPayments(),
     saveRecord: useSaveRecurringExpense(rule),
     deleteRecord: useDeleteRecurringExpense(),
   });

@@ -20,7 +20,10 @@ interface RecurringExpenseForm extends TextForm<RecurringExpenseFormValues> {
   minimumDate: CalendarDate;
 }
 
-export function useRecurringExpenseForm(rule: RecurringExpense | null): RecurringExpenseForm {
+export function useRecurringExpenseForm(
+  rule: RecurringExpense | null,
+  defaultCategoryId = '',
+): RecurringExpenseForm {
   const { lookups, recurringExpenses } = useMessages();
   const { formatAmountInput, formatDate } = useFormatters();
   const { createAmountSchema, createTextSchema } = useFieldSchemas();
@@ -47,7 +50,7 @@ export function useRecurringExpenseForm(rule: RecurringExpense | null): Recurrin
     name: rule?.name ?? '',
     frequency: rule?.frequency ?? 'monthly',
     nextDate: rule?.nextDate ?? today,
-    categoryId: rule?.categoryId ?? '',
+    categoryId: rule?.categoryId ?? defaultCategoryId,
   });
   return { ...form, minimumDate };
 }

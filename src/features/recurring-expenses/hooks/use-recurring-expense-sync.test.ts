@@ -1,7 +1,8 @@
-import { importBackupFile, openSettings } from '@test/backup-files';
+import { importBackupFile } from '@test/backup-files';
 import { buildRecurringExpense, TODAY } from '@test/builders';
 import { pressButton } from '@test/interactions';
 import { renderApp, restartApp, resumeApp } from '@test/render-app';
+import { openSettings } from '@test/settings-screen';
 
 function buildRecords(ruleFields) {
   return { recurringExpenses: [buildRecurringExpense(ruleFields)] };

@@ -16,8 +16,9 @@ export function useRecurringExpenseSync(): void {
   const services = useServices();
   const today = useToday();
   const { runAction } = useExclusiveAction(useMessages().recurringExpenses.syncFailed);
-  const { data: dueRules } = useDatabaseQuery(['dueRecurringExpenses', today], (connection) =>
-    listDueRecurringExpenses(connection, today),
+  const { data: dueRules, isError } = useDatabaseQuery(
+    ['dueRecurringExpenses', today],
+    (connection) => listDueRecurringExpenses(connection, today),
   );
 
   const handleDueRules = useEffectEvent(() => {
@@ -27,9 +28,9 @@ export function useRecurringExpenseSync(): void {
   });
 
   useEffect(() => {
-    if (!dueRules?.length) return;
+    if (!isError && !dueRules?.length) return;
     handleDueRules();
-    // Rules stay due after a failed transaction, and are retried at the next app open.
+    // Still subscribed only after a failed read or write, which the next app open retries.
     return services.subscribeToForeground(handleDueRules);
-  }, [dueRules, services]);
+  }, [dueRules, isError, services]);
 }

@@ -23,6 +23,19 @@ it("inserts today's payment as soon as a rule is saved", async () => {
   expect(device.listRows('expenses')).toMatchObject([{ date: TODAY, amountCents: 24_000 }]);
 });
 
+it('asks before a backdated rule adds several expenses', async () => {
+  await openFixedCosts();
+
+  await pressButton('Add fixed cost');
+  await fillField('Amount', '100');
+  await pressButton('Insurance');
+  await pressButton(/^First payment/);
+  await pickDate('2026-11-20');
+  await pressButton('Save');
+
+  expect(screen.getByText('This adds 3 expenses, $300.00 in total.')).toBeVisible();
+});
+
 it('shows a weekly rule as 52 payments spread over 12 months', async () => {
   await openFixedCosts({
     records: {

@@ -12,8 +12,24 @@ import type { RecurringExpense } from '../schema';
 
 const OCCURRENCES_PER_YEAR = { weekly: 52, monthly: MONTHS_PER_YEAR };
 
-export function getOccurrenceAfter(
-  { frequency, anchorDate }: RecurringExpense,
+type Schedule = Pick<RecurringExpense, 'frequency' | 'anchorDate' | 'nextDate'>;
+
+/** Returns the occurrences from `schedule.nextDate` through `today`, and the first one after them. */
+export function calculateDueOccurrences(
+  schedule: Schedule,
+  today: CalendarDate,
+): { dueDates: CalendarDate[]; nextDate: CalendarDate } {
+  const dueDates: CalendarDate[] = [];
+  let { nextDate } = schedule;
+  while (nextDate <= today) {
+    dueDates.push(nextDate);
+    nextDate = getOccurrenceAfter(schedule, nextDate);
+  }
+  return { dueDates, nextDate };
+}
+
+function getOccurrenceAfter(
+  { frequency, anchorDate }: Schedule,
   occurrenceDate: CalendarDate,
 ): CalendarDate {
   if (frequency === 'weekly') return addCalendarDays(occurrenceDate, DAYS_PER_WEEK);

@@ -8,7 +8,7 @@ import { renderApp } from '@test/render-app';
 const LAST_TEN_DATES = Array.from({ length: 10 }, (_, index) => addCalendarDays(TODAY, -index));
 
 /** Ten days earn 100.00 each. 320.00 of expenses is within 90 days, and one expense is older. */
-async function openRideCheck({ loggedDayCount = 5, settings } = {}) {
+async function openRideCheck({ loggedDayCount = 5, settings, ...recordOverrides } = {}) {
   const records = {
     earnings: LAST_TEN_DATES.map((date) => buildEarning({ date, amountCents: 10_000 })),
     expenses: [
@@ -19,7 +19,7 @@ async function openRideCheck({ loggedDayCount = 5, settings } = {}) {
       buildWorkLog({ date, distanceKm: 100, durationMinutes: 240 }),
     ),
   };
-  await renderApp({ records, settings });
+  await renderApp({ records: { ...records, ...recordOverrides }, settings });
   await pressButton('Check a ride');
 }
 
@@ -80,6 +80,12 @@ it.each(['km', 'mi'])(
     expect(screen.getByTestId('ride-net')).toHaveTextContent('$9.30');
   },
 );
+
+it('asks for the cost when no expense is logged', async () => {
+  await openRideCheck({ expenses: [] });
+
+  expect(screen.getByText('Enter my cost')).toBeVisible();
+});
 
 it('returns to the derived cost when the override is cleared', async () => {
   await openRideCheck({ settings: { customCostCentsPerKm: 50 } });

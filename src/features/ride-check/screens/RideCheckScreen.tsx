@@ -7,13 +7,13 @@ import { useMessages } from '@/i18n/LocaleProvider';
 
 import { RideFieldsCard } from '../components/RideFieldsCard';
 import { RideResult } from '../components/RideResult';
-import { useBaseline } from '../hooks/use-baseline';
+import { useRideBaseline } from '../hooks/use-ride-baseline';
 import { useRideFields } from '../hooks/use-ride-fields';
 
 export function RideCheckScreen(): ReactNode {
   const { rideCheck } = useMessages();
   const fields = useRideFields();
-  const query = useBaseline();
+  const query = useRideBaseline();
 
   return (
     <Screen title={rideCheck.title}>

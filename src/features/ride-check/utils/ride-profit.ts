@@ -5,7 +5,7 @@ import type { DistanceUnit } from '@/utils/distance';
 
 const MIN_DISTANCE_DAY_COUNT = 5;
 
-/** What the driver's own records say. A value is null without enough data. */
+/** Rates derived from a `WorkHistory`. A value is null without enough data. */
 export interface Baseline {
   costCentsPerUnit: number | null;
   hourlyNetCents: number | null;
@@ -25,7 +25,7 @@ export interface RideProfit {
 
 export function calculateBaseline(history: WorkHistory, distanceUnit: DistanceUnit): Baseline {
   const { expensesCents, netCents } = calculateTotals(history.days);
-  const cost = calculateRate(expensesCents, distanceUnit, history);
+  const cost = expensesCents > 0 ? calculateRate(expensesCents, distanceUnit, history) : null;
   return {
     costCentsPerUnit:
       cost && cost.loggedDayCount >= MIN_DISTANCE_DAY_COUNT ? cost.centsPerUnit : null,

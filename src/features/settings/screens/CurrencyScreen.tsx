@@ -1,28 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
+import { useChangeSettings } from '@/hooks/use-change-settings';
 import { useMessages } from '@/i18n/LocaleProvider';
-import { useServices } from '@/providers/services-context';
-import { createDefaultSettings } from '@/providers/settings-storage';
 import { useSettings } from '@/providers/SettingsProvider';
 
 import { SearchableOptionList } from '../components/SearchableOptionList';
-import { useChangeSettings } from '../hooks/use-change-settings';
+import { useOptionNames } from '../hooks/use-option-names';
 
 export function CurrencyScreen(): ReactNode {
   const { currencies, settings } = useMessages();
   const { currency } = useSettings();
-  const deviceCurrency = createDefaultSettings(useServices().getDeviceLocale()).currency;
-  const [initialCurrency] = useState(currency);
   const changeSettings = useChangeSettings();
-
-  // A currency that the catalog lacks stays selectable under its code.
-  const names = {
-    [initialCurrency]: initialCurrency,
-    [deviceCurrency]: deviceCurrency,
-    ...currencies,
-  };
-  const options = Object.entries(names).map(([code, title]) => ({
+  const options = useOptionNames('currency', currencies).map(([code, title]) => ({
     value: code,
     title,
     subtitle: code,

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { COLORS } from '@/theme/colors';
-import { openSettings } from '@test/backup-files';
 import { buildEarning, buildVehicle } from '@test/builders';
 import { fillField, getButton, openTab, pressButton, selectOption } from '@test/interactions';
 import { restartApp } from '@test/render-app';
+import { openSettings } from '@test/settings-screen';
 
 it('applies a theme at once', async () => {
   await openSettings();

@@ -10,6 +10,7 @@ import { LOCALE_NAMES } from '@/config/locales';
 import type { ScreenProps } from '@/config/routes';
 import { MAX_DAY_END_HOUR, THEME_PREFERENCES } from '@/config/settings';
 import { BackupCard } from '@/features/backup/components/BackupCard';
+import { useChangeSettings } from '@/hooks/use-change-settings';
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import { useSettings } from '@/providers/SettingsProvider';
 import { DISTANCE_UNITS } from '@/utils/distance';
@@ -17,7 +18,6 @@ import { DISTANCE_UNITS } from '@/utils/distance';
 import { LookupListRow } from '../components/LookupListRow';
 import { NotificationPermissionRow } from '../components/NotificationPermissionRow';
 import { SelectRow } from '../components/SelectRow';
-import { useChangeSettings } from '../hooks/use-change-settings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { about, backup, settings } = useMessages();

@@ -9,7 +9,7 @@ const RECORDS = {
     buildEarning({ date, amountCents: 10_000 }),
   ),
   expenses: [buildExpense({ date: '2027-01-19', amountCents: 5_000 })],
-  workLogs: [buildWorkLog({ date: '2027-01-18', durationMinutes: 300 })],
+  workLogs: [buildWorkLog({ date: '2027-01-18', durationMinutes: 300, distanceKm: 100 })],
 };
 
 async function openReports(records = RECORDS) {
@@ -35,13 +35,36 @@ it('compares a week in progress with the same days of the previous week', async 
 it.each([
   ['Week', '$150.00'],
   ['Month', '$350.00'],
-  ['Year', '$350.00'],
 ])('shows the net of the %s', async (unit, expectedNet) => {
   await openReports();
 
   await selectOption(unit);
 
   expect(screen.getByTestId('period-net')).toHaveTextContent(expectedNet);
+});
+
+it('sums all the months of a year', async () => {
+  await openReports({
+    earnings: ['2026-01-01', '2026-12-31'].map((date) =>
+      buildEarning({ date, amountCents: 1_000 }),
+    ),
+  });
+
+  await selectOption('Year');
+  await pressButton('Previous period');
+
+  expect(screen.getByTestId('period-net')).toHaveTextContent('$20.00');
+});
+
+it.each([
+  ['earnings-period-total', '$200.00'],
+  ['expenses-period-total', '$50.00'],
+  ['margin', '75%'],
+  ['distance-rate', '$0.75'],
+])('shows %s as %s', async (testId, expectedText) => {
+  await openReports();
+
+  expect(screen.getByTestId(testId)).toHaveTextContent(expectedText);
 });
 
 it('steps to the previous period', async () => {

@@ -7,6 +7,7 @@ import { ScrollArea } from '@/components/ui/ScrollArea';
 import type { ScreenProps } from '@/config/routes';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { useToday } from '@/providers/TodayProvider';
+import { getEarlierDate } from '@/utils/dates';
 
 import { BestWeekdayCard } from '../components/BestWeekdayCard';
 import { LookupTotalsCard } from '../components/LookupTotalsCard';
@@ -46,7 +47,11 @@ export function StatisticsScreen({ navigation, route }: ScreenProps<'Statistics'
                 {...messages.empty}
                 action={{
                   label: entries.earning.add,
-                  onPress: () => navigation.navigate('EntryForm', { kind: 'earning' }),
+                  onPress: () =>
+                    navigation.navigate('EntryForm', {
+                      kind: 'earning',
+                      date: getEarlierDate(period.endDate, today),
+                    }),
                 }}
               />
             )

@@ -1,7 +1,7 @@
 import type { DailyTotals, Totals } from '@/features/entries/utils/totals';
 import { getWeekdayIndex, type CalendarDate } from '@/utils/dates';
 
-export interface WeekdayAverage {
+interface WeekdayAverage {
   /** Any date that falls on the weekday. */
   date: CalendarDate;
   averageEarningsCents: number;

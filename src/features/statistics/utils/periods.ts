@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   countDaysBetween,
   DAYS_PER_WEEK,
+  getEarlierDate,
   getMonthRange,
   getWeekdayIndex,
   getYear,
@@ -11,7 +12,7 @@ import {
 } from '@/utils/dates';
 
 export const PERIOD_UNITS = ['week', 'month', 'year'] as const;
-export type PeriodUnit = (typeof PERIOD_UNITS)[number];
+type PeriodUnit = (typeof PERIOD_UNITS)[number];
 
 export interface Period extends DateRange {
   unit: PeriodUnit;
@@ -37,5 +38,5 @@ export function getComparisonRange(period: Period, today: CalendarDate): DateRan
   if (period.endDate < today) return { startDate, endDate };
 
   const equivalentDate = addCalendarDays(startDate, countDaysBetween(period.startDate, today));
-  return { startDate, endDate: equivalentDate < endDate ? equivalentDate : endDate };
+  return { startDate, endDate: getEarlierDate(equivalentDate, endDate) };
 }

@@ -1,26 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
-import { useDateLabels } from '@/hooks/use-date-labels';
-import { useExclusiveAction } from '@/hooks/use-exclusive-action';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/dimensions';
-import { toCalendarDate } from '@/utils/dates';
 
-import { useDeleteReminder } from '../hooks/use-delete-reminder';
 import type { Reminder } from '../schema';
+import { DoneReminderRow } from './DoneReminderRow';
 
 /** Collapsed at first, so that done reminders do not crowd the open ones. */
 export function DoneReminders({ reminders }: { reminders: readonly Reminder[] }): ReactNode {
-  const { common, reminders: messages } = useMessages();
-  const { formatShortDate } = useDateLabels();
-  const { runAction } = useExclusiveAction();
-  const deleteReminder = useDeleteReminder();
+  const { doneCount } = useMessages().reminders;
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
@@ -28,7 +19,7 @@ export function DoneReminders({ reminders }: { reminders: readonly Reminder[] })
       <TextButton
         icon={isExpanded ? 'chevron-up' : 'chevron-down'}
         color="textMuted"
-        label={messages.doneCount(reminders.length)}
+        label={doneCount(reminders.length)}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.toggle}
@@ -36,23 +27,7 @@ export function DoneReminders({ reminders }: { reminders: readonly Reminder[] })
       {isExpanded && (
         <ListCard>
           {reminders.map((reminder) => (
-            <ListRow
-              key={reminder.id}
-              leading={<IconTile icon="checkmark-circle" color="positive" />}
-              title={reminder.title}
-              subtitle={
-                reminder.completedAt &&
-                messages.doneOn(formatShortDate(toCalendarDate(new Date(reminder.completedAt))))
-              }
-              value={
-                <IconButton
-                  icon="trash-outline"
-                  color="textMuted"
-                  label={`${common.delete}: ${reminder.title}`}
-                  onPress={() => runAction(() => deleteReminder(reminder))}
-                />
-              }
-            />
+            <DoneReminderRow key={reminder.id} reminder={reminder} />
           ))}
         </ListCard>
       )}

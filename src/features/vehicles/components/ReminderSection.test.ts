@@ -29,6 +29,17 @@ describe('Mark done', () => {
     expect(getField('Odometer')).toHaveDisplayValue('10000');
   });
 
+  it('is reverted by Reopen', async () => {
+    await pressButton('Not now');
+    await pressButton('Done (1)');
+
+    await pressButton('Reopen: Oil change');
+
+    expect(device.listRows('reminders')).toMatchObject([
+      { status: 'pending', completedAt: null, notificationId: 'notification-oil' },
+    ]);
+  });
+
   it('keeps the reminder viewable under Done', async () => {
     await pressButton('Not now');
 

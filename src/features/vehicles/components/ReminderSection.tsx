@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { IconTile } from '@/components/ui/IconTile';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useExclusiveAction } from '@/hooks/use-exclusive-action';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { useClockDate } from '@/providers/TodayProvider';
 
+import { NoRemindersRow } from './NoRemindersRow';
 import { useCompleteReminder } from '../hooks/use-complete-reminder';
 import type { ReminderDetails, Vehicle } from '../schema';
 import { DoneReminders } from './DoneReminders';
@@ -58,13 +57,7 @@ export function ReminderSection({ vehicle, reminders }: Props): ReactNode {
             onMarkDone={() => handleMarkDone(reminder)}
           />
         ))}
-        {openReminders.length === 0 && (
-          <ListRow
-            leading={<IconTile icon="notifications" color="textMuted" />}
-            title={messages.empty}
-            subtitle={messages.emptyHint}
-          />
-        )}
+        {openReminders.length === 0 && <NoRemindersRow />}
       </ListCard>
       {doneReminders.length > 0 && <DoneReminders reminders={doneReminders} />}
       {reminderAwaitingOdometer && (

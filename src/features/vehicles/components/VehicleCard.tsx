@@ -10,12 +10,13 @@ import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import { joinDetails } from '@/utils/text';
 
 import { NextReminderRow } from './NextReminderRow';
+import { NoRemindersRow } from './NoRemindersRow';
 import { VEHICLE_ICONS } from './vehicle-icons';
 import type { VehicleOverview } from '../hooks/use-vehicle-overviews';
 
 export function VehicleCard({ vehicle, nextReminder }: VehicleOverview): ReactNode {
   const navigation = useNavigation();
-  const { common, maintenance, reminders, vehicles } = useMessages();
+  const { common, maintenance, vehicles } = useMessages();
   const { formatDistance } = useFormatters();
   const routeParams = { vehicleId: vehicle.id };
 
@@ -32,13 +33,7 @@ export function VehicleCard({ vehicle, nextReminder }: VehicleOverview): ReactNo
       {nextReminder ? (
         <NextReminderRow reminder={nextReminder} />
       ) : (
-        <ListRow
-          leading={<IconTile icon="construct" color="textMuted" />}
-          title={reminders.empty}
-          subtitle={reminders.emptyHint}
-          trailingIcon="add"
-          onPress={() => navigation.navigate('ReminderForm', routeParams)}
-        />
+        <NoRemindersRow onPress={() => navigation.navigate('ReminderForm', routeParams)} />
       )}
       <SpacedRow>
         <TextButton

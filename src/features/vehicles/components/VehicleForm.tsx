@@ -15,6 +15,7 @@ import { useOdometerValidation } from '../hooks/use-odometer-validation';
 import { useSaveVehicle } from '../hooks/use-save-vehicle';
 import { VEHICLE_TYPES, type Vehicle } from '../schema';
 import { DistanceField } from './DistanceField';
+import { DistanceUnitButton } from './DistanceUnitButton';
 import { VehicleTypeField } from './VehicleTypeField';
 
 interface Props {
@@ -78,6 +79,7 @@ export function VehicleForm({ title, vehicle }: Props): ReactNode {
         label={vehicles.odometer}
         hint={vehicles.odometerHint}
       />
+      {!vehicle && <DistanceUnitButton />}
     </FormScreen>
   );
 }

@@ -24,9 +24,11 @@ export function useOdometerValidation(): OdometerValidation {
     createDistanceSchema: (minimumKm = 0) =>
       createNumberSchema({
         fractionDigits: 0,
-        minimum: Math.ceil(convertFromKm(minimumKm, distanceUnit)),
+        minimum: Math.round(convertFromKm(minimumKm, distanceUnit)),
         maximum: Math.floor(convertFromKm(MAX_ODOMETER_KM, distanceUnit)),
-      }).transform((distance) => Math.round(convertToKm(distance, distanceUnit))),
+      }).transform((distance) =>
+        Math.max(minimumKm, Math.round(convertToKm(distance, distanceUnit))),
+      ),
 
     async confirmReading(currentKm, readingKm) {
       if (currentKm === 0 || readingKm - currentKm <= MAX_PLAUSIBLE_INCREASE_KM) return true;

@@ -13,7 +13,7 @@ async function listNotificationIds(connection: SqlConnection): Promise<string[]>
 }
 
 /**
- * Every write to vehicles or reminders goes through the returned function. It updates the reminder
+ * Every edit of a vehicle or a reminder goes through the returned function. It updates the reminder
  * statuses in the same transaction, and the notifications after the commit.
  */
 export function useVehicleTransaction(): (task: DatabaseTask<void>) => Promise<void> {

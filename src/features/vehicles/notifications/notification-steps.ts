@@ -72,7 +72,11 @@ export async function deliverMissedNotifications(
 }
 
 /** Ignores a notification from before an edit that moved the notification time into the future. */
-export function recordReceipt(database: Database, reminderId: string, now: Date): Promise<void> {
+export function markReminderNotified(
+  database: Database,
+  reminderId: string,
+  now: Date,
+): Promise<void> {
   return database.runTransaction(async (connection) => {
     const reminder = await findReminder(connection, reminderId);
     const fireAt = reminder && getNotificationTime(reminder);

@@ -12,12 +12,13 @@ function renderWithReminders(reminders = [buildReminder()], options = {}) {
   return renderApp({ records: { vehicles: [buildVehicle()], reminders }, ...options });
 }
 
-it('schedules exactly one notification per future reminder at each start', async () => {
+it('schedules exactly one notification per future reminder after the system lost its schedule', async () => {
   const device = await renderWithReminders([
     buildReminder(),
     buildReminder({ id: 'tires' }),
     buildReminder({ id: 'done', status: 'done' }),
   ]);
+  await device.notifier.cancelAll();
 
   await restartApp(device);
 

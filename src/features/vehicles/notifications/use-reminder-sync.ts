@@ -7,12 +7,13 @@ import { useServices } from '@/providers/services-context';
 import { useSettings } from '@/providers/SettingsProvider';
 import { useClockDate } from '@/providers/TodayProvider';
 import type { NotificationData } from '@/services/notifier';
+import { runBestEffort } from '@/utils/run-best-effort';
 
 import { updateReminderStatuses } from '../reminder-repository';
 import { findVehicle } from '../vehicle-repository';
 import {
   deliverMissedNotifications,
-  recordReceipt,
+  markReminderNotified,
   scheduleFutureNotifications,
 } from './notification-steps';
 import { useNotifications } from './NotificationsProvider';
@@ -29,8 +30,10 @@ export function useReminderSync(): void {
 
   const handleDelivery = useEffectEvent(({ reminderId }: NotificationData) => {
     // The write starts at once, because Android can report the foreground before the tap.
-    const receipt = recordReceipt(database, reminderId, clock.getNow());
-    enqueueStep(() => receipt);
+    void runBestEffort(
+      'set notifiedAt',
+      markReminderNotified(database, reminderId, clock.getNow()),
+    );
   });
 
   const handleTap = useEffectEvent((data: NotificationData) => {
@@ -59,18 +62,18 @@ export function useReminderSync(): void {
     enqueueStep(scheduleFutureNotifications);
   });
 
-  const handleAppOpen = useEffectEvent(() => {
+  const handleStart = useEffectEvent(() => enqueueStep(deliverMissedNotifications));
+
+  const handleForeground = useEffectEvent(() => {
     enqueueStep(scheduleFutureNotifications);
     enqueueStep(deliverMissedNotifications);
   });
 
-  // Effects run in order: a launching tap is recorded before its notification could count as missed.
+  // All run at start, in order: a launching tap is recorded before its notification could count as missed.
   useEffect(() => notifier.subscribeToTaps(handleTap), [notifier]);
   useEffect(() => notifier.subscribeToDeliveries(handleDelivery), [notifier]);
   useEffect(() => handleDateChange(), [clockDate]);
   useEffect(() => handleLocaleChange(), [locale]);
-  useEffect(() => {
-    handleAppOpen();
-    return subscribeToForeground(handleAppOpen);
-  }, [subscribeToForeground]);
+  useEffect(() => handleStart(), []);
+  useEffect(() => subscribeToForeground(handleForeground), [subscribeToForeground]);
 }

@@ -45,6 +45,19 @@ it.each([
   expect(device.listRows('reminders')).toMatchObject([{ status: expectedStatus }]);
 });
 
+it('keeps the minimum repeat distance through an edit in miles', async () => {
+  const device = await openVehicleDetail(
+    { reminders: [buildReminder({ repeatKm: 1_000 })] },
+    { settings: { distanceUnit: 'mi' } },
+  );
+  await pressButton('Oil change');
+
+  await fillField('Title', 'Chain');
+  await pressButton('Save');
+
+  expect(device.listRows('reminders')).toMatchObject([{ title: 'Chain', repeatKm: 1_000 }]);
+});
+
 it('cancels the notification of a deleted reminder', async () => {
   const { notifier } = await openVehicleDetail({ reminders: [buildReminder()] });
   await pressButton('Oil change');
@@ -92,8 +105,11 @@ describe('when the driver denies the permission', () => {
     await addDateReminder('2027-03-01');
   });
 
-  it('saves the reminder and shows the banner', () => {
+  it('saves the reminder', () => {
     expect(device.listRows('reminders')).toHaveLength(1);
+  });
+
+  it('shows the banner', () => {
     expect(screen.getByText(BANNER_TEXT)).toBeVisible();
   });
 
@@ -109,12 +125,18 @@ describe('when the driver denies the permission', () => {
     expect(device.links.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('recovers when the permission is granted in the system settings', async () => {
-    device.notifier.permission = 'granted';
+  describe('and later grants it in the system settings', () => {
+    beforeEach(async () => {
+      device.notifier.permission = 'granted';
+      await resumeApp(device);
+    });
 
-    await resumeApp(device);
+    it('hides the banner', () => {
+      expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+    });
 
-    expect(screen.queryByText(BANNER_TEXT)).toBeNull();
-    expect(device.notifier.scheduled).toHaveLength(1);
+    it('schedules the notification', () => {
+      expect(device.notifier.scheduled).toHaveLength(1);
+    });
   });
 });

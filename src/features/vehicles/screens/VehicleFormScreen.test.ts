@@ -19,6 +19,19 @@ it('opens the detail of an added vehicle', async () => {
   expect(screen.getByTestId('odometer')).toHaveTextContent('84,000');
 });
 
+it('reads a first odometer in miles after Use miles', async () => {
+  const device = await renderApp();
+  await openTab('Vehicle');
+
+  await pressButton('Add vehicle');
+  await fillField('Name', 'Corolla');
+  await fillField('Odometer', '10,000');
+  await pressButton('Use miles');
+  await pressButton('Save');
+
+  expect(device.listRows('vehicles')).toMatchObject([{ odometerKm: 16_093 }]);
+});
+
 it('keeps the service records of a renamed vehicle', async () => {
   await openVehicleDetail({ serviceRecords: [buildServiceRecord({ costCents: 8_000 })] });
 

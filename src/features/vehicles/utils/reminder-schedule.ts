@@ -39,14 +39,14 @@ export function calculateNextDuePoint(
     dueDate:
       repeatMonths === null
         ? null
-        : advancePastDate(dueDate ?? completionDate, repeatMonths, completionDate),
+        : getFirstOccurrenceAfter(dueDate ?? completionDate, repeatMonths, completionDate),
     dueOdometerKm:
       repeatKm === null ? null : Math.min(completionOdometerKm + repeatKm, MAX_ODOMETER_KM),
   };
 }
 
 /** Adds `intervalMonths` to `startDate` at least once, and until the result is after `limitDate`. */
-function advancePastDate(
+function getFirstOccurrenceAfter(
   startDate: CalendarDate,
   intervalMonths: number,
   limitDate: CalendarDate,

@@ -5,7 +5,7 @@ import type { ReminderDetails } from '../schema';
 const KM_PER_DAY = 150;
 
 /** Negative once the reminder is overdue. */
-export interface RemainingInterval {
+interface RemainingInterval {
   unit: 'days' | 'km';
   amount: number;
 }

@@ -8,6 +8,7 @@ import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import { convertFromKm, convertToKm } from '@/utils/distance';
 
 import { MAX_DURATION_MINUTES, type WorkLog } from '../schema';
+import { useHoursSchema } from './use-hours-schema';
 import { useTripDistanceSchema } from './use-trip-distance-schema';
 import { combineDuration, splitDuration } from '../utils/duration';
 
@@ -32,12 +33,8 @@ export function useWorkLogForm(
   const distanceKmSchema = useTripDistanceSchema().transform((distance) =>
     Number(convertToKm(distance, distanceUnit).toFixed(3)),
   );
+  const hoursSchema = useHoursSchema();
 
-  const hoursSchema = createNumberSchema({
-    fractionDigits: 2,
-    minimum: 0,
-    maximum: 2_400,
-  }).transform((hundredths) => hundredths / 100);
   const schema = z
     .object({
       hours: allowBlank(hoursSchema),

@@ -13,6 +13,8 @@ async function openNewWorkLog(options) {
 it.each([
   ['7', '30'],
   ['7,5', ''],
+  ['7:30', ''],
+  ['7h30', ''],
   ['', '450'],
 ])('saves %j hours and %j minutes as 450 minutes', async (hours, minutes) => {
   const device = await openNewWorkLog();
@@ -28,6 +30,7 @@ it.each([
 
 it.each([
   ['', '', 'Enter your hours or your distance.'],
+  ['7,30', '', 'Put the minutes in the Minutes field.'],
   ['24', '1', 'A day has at most 24 hours.'],
 ])('rejects %j hours and %j minutes', async (hours, minutes, expectedError) => {
   await openNewWorkLog();

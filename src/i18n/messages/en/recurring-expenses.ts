@@ -22,6 +22,12 @@ export const recurringExpenses = {
     hint: 'Changes apply from this payment on. Past expenses stay as they are.',
   },
   dateTooEarly: (date: string): string => `Choose ${date} or later.`,
+  pastPayments: {
+    title: 'Add past payments?',
+    message: (count: number, total: string): string =>
+      `This adds ${count} expenses, ${total} in total.`,
+    confirmLabel: 'Add them',
+  },
   saved: 'Fixed cost saved',
   deleteMessage: 'It stops repeating. The expenses it already added stay.',
   deleted: 'Fixed cost ended',

@@ -45,6 +45,7 @@ export const reminders = {
   },
   doneCount: (count: number): string => `Done (${count})`,
   doneOn: (date: string): string => `Done on ${date}`,
+  reopen: 'Reopen',
   channelName: 'Service reminders',
   dueOn: (date: string): string => `Due on ${date}`,
   notificationsOff: 'Notifications off: reminders show only in the app',

@@ -2,7 +2,7 @@ export const rideCheck = {
   title: 'Ride check',
   pay: 'Pay',
   duration: 'Time',
-  hint: 'Include the way to the pickup.',
+  hint: 'Include the drive to the pickup.',
   net: 'You keep',
   hourlyRate: 'This ride, per hour',
   average: 'Your average',

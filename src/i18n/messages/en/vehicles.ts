@@ -16,6 +16,7 @@ export const vehicles = {
   type: 'Type',
   odometer: 'Odometer',
   odometerHint: 'The reading on your dashboard. Reminders by distance follow it.',
+  switchUnit: { km: 'Use kilometers', mi: 'Use miles' },
   update: 'Update',
   updateOdometer: 'Update odometer',
   implausibleReading: {

@@ -1,7 +1,7 @@
 export const workLogs = {
   title: 'Hours and distance',
   add: 'Log hours',
-  hint: 'The whole day, on all apps, with waiting time.',
+  hint: 'All apps, waiting time included.',
   hours: 'Hours',
   hourUnit: 'h',
   minutes: 'Minutes',
@@ -11,6 +11,7 @@ export const workLogs = {
   odometerHint: (vehicle: string, odometer: string): string =>
     `${vehicle} was last at ${odometer}. A higher reading updates it.`,
   required: 'Enter your hours or your distance.',
+  ambiguousHours: 'Put the minutes in the Minutes field.',
   tooLong: 'A day has at most 24 hours.',
   vehicleRequired: 'Choose the vehicle for this reading.',
   saved: 'Hours and distance saved',

@@ -8,8 +8,8 @@ export const backup: Messages['backup'] = {
   exporting: 'Preparando el archivo…',
   lastExport: (daysAgo) =>
     daysAgo <= 0
-      ? 'Último iniciado hoy'
-      : `Último iniciado hace ${formatCount(daysAgo, 'día', 'días')}`,
+      ? 'Última exportación iniciada hoy'
+      : `Última exportación iniciada hace ${formatCount(daysAgo, 'día', 'días')}`,
   import: 'Importar',
   importHint: 'Reemplaza todo en este teléfono',
   checking: 'Revisando el archivo…',

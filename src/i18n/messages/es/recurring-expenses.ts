@@ -24,6 +24,11 @@ export const recurringExpenses: Messages['recurringExpenses'] = {
     hint: 'Los cambios valen desde este pago. Los gastos anteriores no cambian.',
   },
   dateTooEarly: (date) => `Elige el ${date} o después.`,
+  pastPayments: {
+    title: '¿Agregar los pagos pasados?',
+    message: (count, total) => `Esto agrega ${count} gastos, por ${total} en total.`,
+    confirmLabel: 'Agregarlos',
+  },
   saved: 'Costo fijo guardado',
   deleteMessage: 'Deja de repetirse. Los gastos ya anotados se conservan.',
   deleted: 'Costo fijo terminado',

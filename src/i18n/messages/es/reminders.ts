@@ -46,6 +46,7 @@ export const reminders: Messages['reminders'] = {
   },
   doneCount: (count) => `Completados (${count})`,
   doneOn: (date) => `Completado el ${date}`,
+  reopen: 'Reabrir',
   channelName: 'Recordatorios de servicio',
   dueOn: (date) => `Vence el ${date}`,
   notificationsOff: 'Notificaciones desactivadas: los recordatorios solo se ven en la app',

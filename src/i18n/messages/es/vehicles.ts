@@ -18,6 +18,7 @@ export const vehicles: Messages['vehicles'] = {
   type: 'Tipo',
   odometer: 'Odómetro',
   odometerHint: 'El número del tablero. Los recordatorios por distancia dependen de él.',
+  switchUnit: { km: 'Usar kilómetros', mi: 'Usar millas' },
   update: 'Actualizar',
   updateOdometer: 'Actualizar odómetro',
   implausibleReading: {

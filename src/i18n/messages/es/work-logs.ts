@@ -13,6 +13,7 @@ export const workLogs: Messages['workLogs'] = {
   odometerHint: (vehicle, odometer) =>
     `${vehicle} marcaba ${odometer}. Un número mayor lo actualiza.`,
   required: 'Indica las horas o la distancia.',
+  ambiguousHours: 'Pon los minutos en el campo Minutos.',
   tooLong: 'Un día tiene 24 horas como máximo.',
   vehicleRequired: 'Elige el vehículo de este odómetro.',
   saved: 'Horas y distancia guardadas',

@@ -32,7 +32,7 @@ export const backupProblems: Messages['backupProblems'] = {
     amountCents: 'o valor',
     costCents: 'o custo',
     date: 'a data',
-    note: 'a nota',
+    note: 'a observação',
     platformId: 'a plataforma',
     categoryId: 'a categoria',
     vehicleId: 'o veículo',

@@ -8,8 +8,8 @@ export const backup: Messages['backup'] = {
   exporting: 'Preparando o arquivo…',
   lastExport: (daysAgo) =>
     daysAgo <= 0
-      ? 'Último iniciado hoje'
-      : `Último iniciado há ${formatCount(daysAgo, 'dia', 'dias')}`,
+      ? 'Última exportação iniciada hoje'
+      : `Última exportação iniciada há ${formatCount(daysAgo, 'dia', 'dias')}`,
   import: 'Importar',
   importHint: 'Substitui tudo neste celular',
   checking: 'Conferindo o arquivo…',

@@ -25,7 +25,7 @@ export const common: Messages['common'] = {
   amount: 'Valor',
   date: 'Data',
   name: 'Nome',
-  note: 'Nota (opcional)',
+  note: 'Obs. (opcional)',
   today: 'Hoje',
   yesterday: 'Ontem',
   otherDate: 'Outra data',

@@ -28,7 +28,7 @@ export const entries: Messages['entries'] = {
   filterLabel: 'Mostrar',
   filters: { all: 'Tudo', earning: 'Ganhos', expense: 'Gastos' },
   searchLabel: 'Buscar em todos os meses',
-  searchHint: 'Tente uma palavra da nota, uma plataforma ou uma categoria.',
+  searchHint: 'Tente uma palavra da observação, uma plataforma ou uma categoria.',
   closeSearch: 'Fechar busca',
   netBalance: 'Saldo líquido',
   dailyEarnings: 'Ganhos por dia',

@@ -3,7 +3,7 @@ import type { Messages } from '../en';
 export const home: Messages['home'] = {
   netSigns: { profit: 'Lucro', zero: 'Zero a zero', loss: 'Prejuízo' },
   todayEarnings: 'Ganhos de hoje',
-  checkRide: 'Avaliar corrida',
+  checkRide: 'Vale a pena?',
   readGuide: 'Ler os primeiros passos',
   target: {
     title: 'Meta do dia',

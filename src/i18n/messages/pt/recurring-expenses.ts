@@ -24,6 +24,11 @@ export const recurringExpenses: Messages['recurringExpenses'] = {
     hint: 'As mudanças valem a partir dele. Os gastos anteriores não mudam.',
   },
   dateTooEarly: (date) => `Escolha ${date} ou depois.`,
+  pastPayments: {
+    title: 'Lançar pagamentos passados?',
+    message: (count, total) => `Isso lança ${count} gastos, no total de ${total}.`,
+    confirmLabel: 'Lançar',
+  },
   saved: 'Custo fixo salvo',
   deleteMessage: 'Ele para de se repetir. Os gastos já lançados continuam.',
   deleted: 'Custo fixo encerrado',

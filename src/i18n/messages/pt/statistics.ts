@@ -32,7 +32,7 @@ export const statistics: Messages['statistics'] = {
     amount: 'Valor',
     currency: 'Moeda',
     vehicle: 'Veículo',
-    note: 'Nota',
+    note: 'Observação',
     earning: 'Ganho',
     expense: 'Gasto',
   },

@@ -17,6 +17,7 @@ export const vehicles: Messages['vehicles'] = {
   type: 'Tipo',
   odometer: 'Hodômetro',
   odometerHint: 'O número do painel. Os lembretes por distância dependem dele.',
+  switchUnit: { km: 'Usar quilômetros', mi: 'Usar milhas' },
   update: 'Atualizar',
   updateOdometer: 'Atualizar hodômetro',
   implausibleReading: {

@@ -2,7 +2,7 @@ import type { Messages } from '../en';
 
 export const workLogs: Messages['workLogs'] = {
   title: 'Horas e distância',
-  add: 'Horas',
+  add: 'Anotar horas',
   hint: 'O dia todo, em todos os apps, com a espera.',
   hours: 'Horas',
   hourUnit: 'h',
@@ -13,6 +13,7 @@ export const workLogs: Messages['workLogs'] = {
   odometerHint: (vehicle, odometer) =>
     `${vehicle} estava em ${odometer}. Um número maior atualiza o hodômetro.`,
   required: 'Informe as horas ou a distância.',
+  ambiguousHours: 'Coloque os minutos no campo Minutos.',
   tooLong: 'Um dia tem no máximo 24 horas.',
   vehicleRequired: 'Escolha o veículo deste hodômetro.',
   saved: 'Horas e distância salvas',

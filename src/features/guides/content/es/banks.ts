@@ -48,7 +48,7 @@ Reparto.
 Con el reparto inicial, un día de $1,000 da $250 para combustible, $100 para mantenimiento, $50
 para el retiro, $50 para vacaciones y $100 para ahorro. Los otros $450 son tuyos.
 
-## Protege el teléfono del soporte
+## Protege tu teléfono de trabajo
 Pasa el día desbloqueado y a la vista. Ponle una clave propia a la aplicación del banco, baja el
 límite diario de transferencias y guarda tus ahorros en una cuenta que no esté en el teléfono de
 trabajo.

@@ -45,7 +45,7 @@ outra para a casa. Se o banco tem caixinhas ou cofrinhos, dê a eles os nomes da
 Na divisão padrão, um dia de R$&nbsp;200 dá R$&nbsp;50 para combustível, R$&nbsp;20 para manutenção, R$&nbsp;10 para o
 MEI, R$&nbsp;10 para férias e R$&nbsp;20 para a reserva. Os outros R$&nbsp;90 são seus.
 
-## Proteja o celular do suporte
+## Proteja o celular de trabalho
 Ele passa o dia desbloqueado e à vista. Coloque uma senha própria no aplicativo do banco, reduza o
 limite do Pix e deixe a reserva em uma conta que não esteja no celular de trabalho.
 `,

@@ -21,7 +21,7 @@ de um dia para o outro.
 Motoristas e entregadores de aplicativo podem se registrar como MEI sem pagar nada, no Portal do
 Empreendedor. Desconfie de site que cobra pela abertura e de boleto que chega por mensagem.
 
-- Pague o DAS até o dia 20 de cada mês. Ele inclui a sua contribuição ao INSS
+- Pague o DAS até o dia 20 de cada mês. São 5% do salário mínimo, mais um pequeno imposto fixo
 - Entregue a declaração anual (DASN-SIMEI) até 31 de maio, mesmo sem faturamento
 - Confira no portal o valor do DAS e o teto de faturamento deste ano
 - Cadastre o DAS em Custos fixos, para ele entrar sozinho nos seus gastos

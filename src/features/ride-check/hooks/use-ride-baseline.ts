@@ -11,7 +11,7 @@ import { calculateBaseline, type Baseline } from '../utils/ride-profit';
 
 const HISTORY_DAY_COUNT = 90;
 
-export function useBaseline(): UseQueryResult<Baseline> {
+export function useRideBaseline(): UseQueryResult<Baseline> {
   const { distanceUnit } = useSettings();
   const today = useToday();
 
