@@ -39,8 +39,9 @@ export function NotificationsProvider({ children }: PropsWithChildren): ReactNod
   }
 
   function enqueueStep(step: NotificationStep): void {
+    const now = clock.getNow();
     enqueueTask(async () => {
-      await step({ database, notifier, clock, formatBody });
+      await step({ database, notifier, now, formatBody });
       setPermission(await notifier.getPermission());
     }).catch(() => showToast({ message: reminders.scheduleFailed, isError: true }));
   }

@@ -1,5 +1,4 @@
 import type { Database } from '@/database/database';
-import type { Clock } from '@/services/app-services';
 import type { Notifier } from '@/services/notifier';
 
 import { findReminder, listOpenReminders, updateNotificationState } from '../reminder-repository';
@@ -12,7 +11,8 @@ const MAX_SCHEDULED_COUNT = 60;
 export interface NotificationDependencies {
   database: Database;
   notifier: Notifier;
-  clock: Clock;
+  /** When the step was enqueued, so a time that passes during the wait still gets its notification. */
+  now: Date;
   formatBody: (reminder: ReminderDetails) => string;
 }
 
@@ -33,11 +33,11 @@ export async function requestPermissionOnce(dependencies: NotificationDependenci
 export async function scheduleFutureNotifications(
   dependencies: NotificationDependencies,
 ): Promise<void> {
-  const { database, notifier, clock } = dependencies;
+  const { database, notifier, now } = dependencies;
   await notifier.cancelAll();
 
   const notifications = (await listPlannedNotifications(dependencies))
-    .filter(({ fireAt }) => fireAt > clock.getNow())
+    .filter(({ fireAt }) => fireAt > now)
     .slice(0, MAX_SCHEDULED_COUNT);
 
   const errors: unknown[] = [];
@@ -60,8 +60,7 @@ export async function scheduleFutureNotifications(
 export async function deliverMissedNotifications(
   dependencies: NotificationDependencies,
 ): Promise<void> {
-  const { database, clock } = dependencies;
-  const now = clock.getNow();
+  const { database, now } = dependencies;
 
   for (const { reminder, fireAt } of await listPlannedNotifications(dependencies)) {
     if (fireAt > now) continue;
