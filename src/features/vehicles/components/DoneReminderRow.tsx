@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { SpacedRow } from '@/components/ui/SpacedRow';
 import { useDateLabels } from '@/hooks/use-date-labels';
 import { useExclusiveAction } from '@/hooks/use-exclusive-action';
 import { useMessages } from '@/i18n/LocaleProvider';
@@ -38,7 +39,7 @@ export function DoneReminderRow({ reminder }: { reminder: Reminder }): ReactNode
         completedAt && reminders.doneOn(formatShortDate(toCalendarDate(new Date(completedAt))))
       }
       value={
-        <>
+        <SpacedRow>
           {canReopen && (
             <IconButton
               icon="arrow-undo-outline"
@@ -52,7 +53,7 @@ export function DoneReminderRow({ reminder }: { reminder: Reminder }): ReactNode
             label={`${common.delete}: ${title}`}
             onPress={() => runAction(() => deleteReminder(reminder))}
           />
-        </>
+        </SpacedRow>
       }
     />
   );
