@@ -23,6 +23,10 @@ export function useEntrySearch(
     const startDate = page.at(-1)?.date;
     if (!startDate || !endDate) return { entries: [], workLogs: [], hasMore: false };
 
+    const workLogs = await listWorkLogs(connection, { startDate, endDate });
+    const hasMore = page.length === search.limit;
+    if (!hasMore) return { entries: page, workLogs, hasMore };
+
     const lastDayEntries = await searchEntries(connection, {
       ...search,
       limit: undefined,
@@ -30,8 +34,8 @@ export function useEntrySearch(
     });
     return {
       entries: [...page.filter((entry) => entry.date > startDate), ...lastDayEntries],
-      workLogs: await listWorkLogs(connection, { startDate, endDate }),
-      hasMore: page.length === search.limit,
+      workLogs,
+      hasMore,
     };
   });
 }
