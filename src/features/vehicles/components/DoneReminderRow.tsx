@@ -13,6 +13,7 @@ import { useDeleteReminder } from '../hooks/use-delete-reminder';
 import { useVehicleTransaction } from '../hooks/use-vehicle-transaction';
 import { upsertReminder } from '../reminder-repository';
 import type { Reminder } from '../schema';
+import { isRepeatingReminder } from '../utils/reminder-schedule';
 
 export function DoneReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const { common, reminders } = useMessages();
@@ -23,7 +24,7 @@ export function DoneReminderRow({ reminder }: { reminder: Reminder }): ReactNode
 
   const { title, completedAt } = reminder;
   // A repeating reminder already has an open successor.
-  const canReopen = reminder.repeatMonths === null && reminder.repeatKm === null;
+  const canReopen = !isRepeatingReminder(reminder);
 
   function reopenReminder(): Promise<void> {
     return runVehicleTransaction((connection) =>

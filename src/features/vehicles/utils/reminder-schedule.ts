@@ -28,13 +28,18 @@ export function hasSameNotificationTime(
   return getNotificationTime(first)?.getTime() === getNotificationTime(second)?.getTime();
 }
 
+export function isRepeatingReminder({ repeatMonths, repeatKm }: Reminder): boolean {
+  return repeatMonths !== null || repeatKm !== null;
+}
+
 /** Returns null for a reminder that does not repeat. */
 export function calculateNextDuePoint(
-  { dueDate, repeatMonths, repeatKm }: Reminder,
+  reminder: Reminder,
   completionDate: CalendarDate,
   completionOdometerKm: number,
 ): DuePoint | null {
-  if (repeatMonths === null && repeatKm === null) return null;
+  if (!isRepeatingReminder(reminder)) return null;
+  const { dueDate, repeatMonths, repeatKm } = reminder;
   return {
     dueDate:
       repeatMonths === null
