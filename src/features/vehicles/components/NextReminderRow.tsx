@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { capitalizeText, joinDetails } from '@/utils/text';
 
@@ -22,14 +21,13 @@ export function NextReminderRow({ reminder, showsVehicleName }: Props): ReactNod
   const { formatRemaining } = useReminderLabels();
 
   return (
-    <ListRow
-      leading={<IconTile {...getReminderIcon(reminder)} />}
+    <LinkRow
+      {...getReminderIcon(reminder)}
       title={reminder.title}
       subtitle={capitalizeText(
         joinDetails(showsVehicleName && reminder.vehicleName, formatRemaining(reminder)),
       )}
       value={reminder.status === 'due' && <Badge label={reminders.due} tone="warning" />}
-      trailingIcon="chevron-forward"
       onPress={() => navigation.navigate('VehicleDetail', { vehicleId: reminder.vehicleId })}
     />
   );

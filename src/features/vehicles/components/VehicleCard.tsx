@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { IconTile } from '@/components/ui/IconTile';
+import { LinkRow } from '@/components/ui/LinkRow';
 import { ListCard } from '@/components/ui/ListCard';
-import { ListRow } from '@/components/ui/ListRow';
 import { SpacedRow } from '@/components/ui/SpacedRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
@@ -22,12 +22,11 @@ export function VehicleCard({ vehicle, nextReminder }: VehicleOverview): ReactNo
 
   return (
     <ListCard>
-      <ListRow
+      <LinkRow
         leading={<IconTile icon={VEHICLE_ICONS[vehicle.type]} color="seriesBlue" size="large" />}
         title={vehicle.name}
         titleVariant="metric"
         subtitle={joinDetails(vehicles.types[vehicle.type], formatDistance(vehicle.odometerKm))}
-        trailingIcon="chevron-forward"
         onPress={() => navigation.navigate('VehicleDetail', routeParams)}
       />
       {nextReminder ? (
