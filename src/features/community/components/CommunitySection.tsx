@@ -8,6 +8,7 @@ import { getLanguage } from '@/i18n/catalogs';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { useServices } from '@/providers/services-context';
 import { useSettings } from '@/providers/SettingsProvider';
+import { sortMatchesFirst } from '@/utils/arrays';
 
 import { CommunityLinkRow } from './CommunityLinkRow';
 
@@ -17,11 +18,10 @@ export function CommunitySection({ section }: Pick<CommunityLink, 'section'>): R
   const { communityLinks } = useServices();
   const language = getLanguage(useSettings().locale);
 
-  const links = communityLinks
-    .filter((link) => link.section === section)
-    .sort(
-      (first, second) => Number(second.language === language) - Number(first.language === language),
-    );
+  const links = sortMatchesFirst(
+    communityLinks.filter((link) => link.section === section),
+    (link) => link.language === language,
+  );
 
   return (
     <>

@@ -7,6 +7,7 @@ import { ListCardCell } from '@/components/ui/ListCardCell';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { SPACING } from '@/theme/dimensions';
+import { sortMatchesFirst } from '@/utils/arrays';
 import { normalizeText } from '@/utils/text';
 
 import { FormatSample } from './FormatSample';
@@ -25,12 +26,10 @@ export function SearchableOptionList({ options, value, hint, onChange }: Props):
   const [initialValue] = useState(value);
 
   const searchTerm = normalizeText(searchText);
-  const matches = options
-    .filter(({ title, subtitle }) => normalizeText(`${title} ${subtitle}`).includes(searchTerm))
-    .sort(
-      (first, second) =>
-        Number(second.value === initialValue) - Number(first.value === initialValue),
-    );
+  const sortedOptions = sortMatchesFirst(options, (option) => option.value === initialValue);
+  const matches = sortedOptions.filter(({ title, subtitle }) =>
+    normalizeText(`${title} ${subtitle}`).includes(searchTerm),
+  );
 
   return (
     <>
