@@ -2,12 +2,15 @@ import { en, type Messages } from './messages/en';
 import { es } from './messages/es';
 import { pt } from './messages/pt';
 
-export const CATALOGS = { en, es, pt } satisfies Record<string, Messages>;
+// With Metro's inline requires, a catalog's modules are evaluated only when its getter is called.
+const CATALOG_GETTERS = { en: () => en, es: () => es, pt: () => pt };
 
-export type Language = keyof typeof CATALOGS;
+export type Language = keyof typeof CATALOG_GETTERS;
+
+export const LANGUAGES = Object.keys(CATALOG_GETTERS);
 
 function isLanguage(languageCode: string): languageCode is Language {
-  return languageCode in CATALOGS;
+  return languageCode in CATALOG_GETTERS;
 }
 
 export function findCatalogLanguage(locale: string): Language | null {
@@ -21,5 +24,5 @@ export function getLanguage(locale: string): Language {
 }
 
 export function getMessages(locale: string): Messages {
-  return CATALOGS[getLanguage(locale)];
+  return CATALOG_GETTERS[getLanguage(locale)]();
 }

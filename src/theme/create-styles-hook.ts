@@ -1,17 +1,22 @@
 import { StyleSheet } from 'react-native';
 
+import type { ColorScheme } from '@/config/settings';
+
 import { COLORS, type Colors } from './colors';
 import { useActiveColorScheme } from './ThemeProvider';
 
-/** Creates one style sheet per color scheme, and a hook that returns the active one. */
+/** Returns a hook for the active color scheme's style sheet, which is created on first use. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const styleSheets = {
-    light: StyleSheet.create(defineStyles(COLORS.light)),
-    dark: StyleSheet.create(defineStyles(COLORS.dark)),
-  };
+  const styleSheets: Partial<Record<ColorScheme, Styles>> = {};
+
+  function getStyleSheet(colorScheme: ColorScheme): Styles {
+    styleSheets[colorScheme] ??= StyleSheet.create(defineStyles(COLORS[colorScheme]));
+    return styleSheets[colorScheme];
+  }
+
   return function useStyles() {
-    return styleSheets[useActiveColorScheme()];
+    return getStyleSheet(useActiveColorScheme());
   };
 }

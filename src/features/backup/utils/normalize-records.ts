@@ -1,5 +1,5 @@
 import { SEED_KEYS, type Category } from '@/features/lookups/schema';
-import { CATALOGS } from '@/i18n/catalogs';
+import { getMessages, LANGUAGES } from '@/i18n/catalogs';
 import { normalizeText } from '@/utils/text';
 
 import { collectIds, type RecordSet } from '../record-set';
@@ -28,7 +28,9 @@ export function normalizeRecords(records: RecordSet): RecordSet {
 function inferSeedKey(category: Category): Category {
   const name = normalizeText(category.name);
   const seedKey = SEED_KEYS.find((key) =>
-    Object.values(CATALOGS).some(({ lookups }) => normalizeText(lookups.seedNames[key]) === name),
+    LANGUAGES.map(getMessages).some(
+      ({ lookups }) => normalizeText(lookups.seedNames[key]) === name,
+    ),
   );
   return { ...category, seedKey: seedKey ?? null };
 }
