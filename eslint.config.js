@@ -78,6 +78,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-mutable-exports': 'error',
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...entryPointZones] }],
       'no-nested-ternary': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'fetch'],
