@@ -8,6 +8,7 @@ import { createDeviceNotifier } from './notifier';
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
@@ -33,6 +34,7 @@ beforeEach(() => {
 });
 
 it('shows notifications that arrive in the foreground', async () => {
+  notifier.subscribeToDeliveries(jest.fn());
   const [handler] = Notifications.setNotificationHandler.mock.lastCall;
 
   expect(await handler.handleNotification()).toMatchObject({

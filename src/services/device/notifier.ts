@@ -24,17 +24,8 @@ function createTrigger(fireAt: Date): Notifications.NotificationTriggerInput {
   };
 }
 
+/** Creating the notifier does not use expo-notifications, so that library loads after Home shows. */
 export function createDeviceNotifier(storage: KeyValueStorage): Notifier {
-  // Without a handler, a notification that arrives in the foreground is invisible.
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
-      shouldPlaySound: true,
-      shouldSetBadge: false,
-    }),
-  });
-
   return {
     async setChannelName(name) {
       if (Platform.OS !== 'android') return;
@@ -71,9 +62,18 @@ export function createDeviceNotifier(storage: KeyValueStorage): Notifier {
       await Notifications.dismissNotificationAsync(notificationId);
     },
 
-    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
     subscribeToDeliveries(listener) {
+      // Without a handler, a notification that arrives in the foreground is invisible.
+      Notifications.setNotificationHandler({
+        handleNotification: async () => ({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
+      });
       const subscription = Notifications.addNotificationReceivedListener((notification) =>
         listener(getNotificationData(notification)),
       );
