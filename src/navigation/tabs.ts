@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { StackParamList, TabName } from '@/config/routes';
 import type { Messages } from '@/i18n/messages/en';
 
-interface TabDefinition {
+export interface TabDefinition {
   name: TabName;
   rootScreen: keyof StackParamList;
   labelKey: keyof Messages['common']['tabs'];
