@@ -9,6 +9,7 @@ import { sumBy } from '@/utils/numbers';
 import { capitalizeText, joinDetails } from '@/utils/text';
 
 import { BarPlot, type AmountBar } from './BarPlot';
+import { Deferred } from './Deferred';
 import { Text } from './Text';
 
 const AXIS_LABEL_WIDTH = 44;
@@ -21,14 +22,14 @@ interface Props {
 }
 
 /** A bar chart as wide as a card's content. A tap shows the nearest bar's period and amount. */
-export function AmountChart({ title, bars, dateStyle, height }: Props): ReactNode {
+export function AmountChart({ title, bars: latestBars, dateStyle, height }: Props): ReactNode {
   const styles = useStyles();
   const { common } = useMessages();
   const { formatDate, formatMoney } = useFormatters();
   const { cardContentWidth: width } = useLayout();
   const [selectedDate, setSelectedDate] = useState<string>();
   // The bars are the slowest part of a screen, so the figures around them render first.
-  const deferredBars = useDeferredValue<typeof bars | null>(bars, null);
+  const bars = useDeferredValue(latestBars);
 
   const slotWidth = width / bars.length;
   const selectedIndex = bars.findIndex((bar) => bar.date === selectedDate);
@@ -61,9 +62,9 @@ export function AmountChart({ title, bars, dateStyle, height }: Props): ReactNod
       style={styles.chart}
     >
       <View style={{ height }}>
-        {deferredBars && (
-          <BarPlot bars={deferredBars} selectedDate={selectedDate} width={width} height={height} />
-        )}
+        <Deferred>
+          <BarPlot bars={bars} selectedDate={selectedDate} width={width} height={height} />
+        </Deferred>
       </View>
       <View style={styles.axis}>
         {bars.map(

@@ -8,6 +8,8 @@ import type { CalendarDate } from '@/utils/dates';
 
 const BAR_WIDTH_RATIO = 0.7;
 const MIN_BAR_HEIGHT = 3;
+// Without a stable focusedBarIndex array, BarChart sets state on mount and renders every bar twice.
+const NO_FOCUSED_BARS: number[] = [];
 
 export interface AmountBar {
   /** The first date of the bar's period. */
@@ -43,6 +45,7 @@ export function BarPlot({ bars, selectedDate, width, height }: Props): ReactNode
         data={bars.map((bar) => ({
           value: Math.max((bar.amountCents / maxCents) * height, MIN_BAR_HEIGHT),
           frontColor: getBarColor(bar),
+          labelComponent: () => null,
         }))}
         width={width}
         height={height}
@@ -56,6 +59,7 @@ export function BarPlot({ bars, selectedDate, width, height }: Props): ReactNode
         yAxisThickness={0}
         xAxisThickness={0}
         yAxisExtraHeight={0}
+        focusedBarIndex={NO_FOCUSED_BARS}
         hideAxesAndRules
         disableScroll
         disablePress
