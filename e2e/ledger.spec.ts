@@ -26,6 +26,14 @@ test('updates the net when an entry is edited', async ({ app, page }) => {
   await expect(page.getByTestId('net-total')).toHaveText('−$150.00');
 });
 
+test('focuses the amount when the preloaded form opens', async ({ app, page }) => {
+  await expect(page.getByLabel('Amount')).toBeAttached();
+
+  await app.pressButton('+ Earning');
+
+  await expect(page.getByLabel('Amount')).toBeFocused();
+});
+
 test('clears an inline error once the amount is corrected', async ({ app, page }) => {
   await app.pressButton('+ Expense');
   await app.pressButton('Save');

@@ -54,6 +54,17 @@ it('hides the splash screen once Home has its figures', async () => {
   expect(device.appearance.hideSplashScreen).toHaveBeenCalledTimes(1);
 });
 
+it("reads the month's and today's totals only once at start", async () => {
+  const { connection } = await renderApp({
+    now: '2027-02-01T02:10:00',
+    settings: { dayEndHour: 4 },
+  });
+
+  expect(
+    connection.statements.filter((source) => /sum\(earningsCents\)/.test(source)),
+  ).toHaveLength(2);
+});
+
 describe('a database that does not open', () => {
   beforeEach(async () => {
     const device = await createTestDevice({

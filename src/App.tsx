@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { Deferred } from '@/components/ui/Deferred';
 import { LocaleProvider } from '@/i18n/LocaleProvider';
 import { ServicesContext } from '@/providers/services-context';
 import { SettingsProvider } from '@/providers/SettingsProvider';
@@ -19,25 +20,28 @@ export function App({ services }: { services: AppServices }): ReactNode {
     if (startup === null) void startApp(services).then(setStartup);
   }, [services, startup]);
 
-  if (startup === null) return null;
-
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={services.appearance.initialWindowMetrics}>
-        <ServicesContext value={services}>
-          <SettingsProvider initialSettings={startup.settings}>
-            <ThemeProvider>
-              <LocaleProvider>
-                {startup.ok ? (
-                  <RunningApp database={startup.database} />
-                ) : (
-                  <FailureScreen failure={startup.failure} onRetry={() => setStartup(null)} />
-                )}
-              </LocaleProvider>
-            </ThemeProvider>
-          </SettingsProvider>
-        </ServicesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    // Deferred, so that startApp runs first and the root views load while it waits for the device.
+    <Deferred>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={services.appearance.initialWindowMetrics}>
+          {startup && (
+            <ServicesContext value={services}>
+              <SettingsProvider initialSettings={startup.settings}>
+                <ThemeProvider>
+                  <LocaleProvider>
+                    {startup.ok ? (
+                      <RunningApp database={startup.database} queryClient={startup.queryClient} />
+                    ) : (
+                      <FailureScreen failure={startup.failure} onRetry={() => setStartup(null)} />
+                    )}
+                  </LocaleProvider>
+                </ThemeProvider>
+              </SettingsProvider>
+            </ServicesContext>
+          )}
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Deferred>
   );
 }

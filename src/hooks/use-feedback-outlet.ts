@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useLayoutEffect } from 'react';
 
 import {
   useFeedback,
@@ -21,7 +21,8 @@ export function useFeedbackOutlet(): FeedbackOutlet {
   const { registerOutlet } = useFeedback();
   const { toast, confirmation, activeOutletId } = useFeedbackState();
 
-  useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
+  // A layout effect, so that a toast is part of its screen's first frame.
+  useLayoutEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
 
   // A link or a notification can navigate away from an open dialog, which then counts as cancelled.
   const isActive = outletId === activeOutletId;

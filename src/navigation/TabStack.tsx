@@ -38,11 +38,11 @@ export function TabStack({ rootScreen }: { rootScreen: keyof StackParamList }): 
     <Stack.Navigator initialRouteName={rootScreen} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" getComponent={() => HomeScreen} />
       <Stack.Screen name="Entries" getComponent={() => EntriesScreen} />
-      {/* A deep link passes a new routeId, so it never reuses a form with an old date or input. */}
+      {/* An edit, and a deep link with its new routeId, never reuse a form that is already mounted. */}
       <Stack.Screen
         name="EntryForm"
         getComponent={() => EntryFormScreen}
-        getId={({ params }) => params.routeId}
+        getId={({ params }) => params.routeId ?? params.entryId}
       />
       <Stack.Screen name="Allocation" getComponent={() => AllocationScreen} />
       <Stack.Screen name="AllocationForm" getComponent={() => AllocationFormScreen} />

@@ -1,6 +1,6 @@
 import { createContext, useSyncExternalStore, type PropsWithChildren, type ReactNode } from 'react';
 
-import { addCalendarDays, toCalendarDate, type CalendarDate } from '@/utils/dates';
+import { toCalendarDate, toWorkingDate, type CalendarDate } from '@/utils/dates';
 import type { Unsubscribe } from '@/utils/event-emitter';
 
 import { useServices } from './services-context';
@@ -27,11 +27,9 @@ export function TodayProvider({ children }: PropsWithChildren): ReactNode {
   }
 
   const clockDate = useSyncExternalStore(subscribeToClock, () => toCalendarDate(clock.getNow()));
-  const isBeforeDayEnd = useSyncExternalStore(
-    subscribeToClock,
-    () => clock.getNow().getHours() < dayEndHour,
+  const today = useSyncExternalStore(subscribeToClock, () =>
+    toWorkingDate(clock.getNow(), dayEndHour),
   );
-  const today = isBeforeDayEnd ? addCalendarDays(clockDate, -1) : clockDate;
 
   return (
     <ClockDateContext value={clockDate}>

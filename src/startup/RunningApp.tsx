@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import type { Database } from '@/database/database';
 import { NotificationsProvider } from '@/features/vehicles/notifications/NotificationsProvider';
 import { AppNavigator } from '@/navigation/AppNavigator';
-import { DatabaseProvider } from '@/providers/DatabaseProvider';
+import { DatabaseProvider, type DataSources } from '@/providers/DatabaseProvider';
 import { FeedbackProvider } from '@/providers/FeedbackProvider';
 import { SelectedMonthProvider } from '@/providers/SelectedMonthProvider';
 import { TodayProvider } from '@/providers/TodayProvider';
@@ -11,10 +10,10 @@ import { TodayProvider } from '@/providers/TodayProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 
 /** The part of the app that needs an open database. */
-export function RunningApp({ database }: { database: Database }): ReactNode {
+export function RunningApp(dataSources: DataSources): ReactNode {
   return (
     <ErrorBoundary>
-      <DatabaseProvider database={database}>
+      <DatabaseProvider {...dataSources}>
         <TodayProvider>
           <SelectedMonthProvider>
             <FeedbackProvider>

@@ -1,16 +1,20 @@
 import { ICON_FONT_ASSETS } from '@/components/ui/Icon';
 import type { Settings } from '@/config/settings';
-import { openDatabase, type Database } from '@/database/database';
+import { openDatabase } from '@/database/database';
 import { NewerDatabaseError } from '@/database/migrate-database';
+import { createHomeOverviewQuery } from '@/features/home/home-overview-query';
 import { seedCategories } from '@/features/lookups/seed-categories';
 import { getMessages } from '@/i18n/catalogs';
+import { createQueryClient } from '@/providers/create-query-client';
+import type { DataSources } from '@/providers/DatabaseProvider';
 import { createDefaultSettings, loadSettings } from '@/providers/settings-storage';
 import type { AppServices } from '@/services/app-services';
 import { FONT_ASSETS } from '@/theme/typography';
+import { toCalendarMonth, toWorkingDate } from '@/utils/dates';
 import { runBestEffort } from '@/utils/run-best-effort';
 
 export type StartupResult = { settings: Settings } & (
-  { ok: true; database: Database } | { ok: false; failure: 'startup' | 'newerDatabase' }
+  ({ ok: true } & DataSources) | { ok: false; failure: 'startup' | 'newerDatabase' }
 );
 
 /** Never rejects. A failure still carries settings, for the language and theme of its screen. */
@@ -30,7 +34,13 @@ export async function startApp(services: AppServices): Promise<StartupResult> {
       fontsPromise,
     ]);
     await seedCategories(database, services, getMessages(settings.locale).lookups.seedNames);
-    return { ok: true, settings, database };
+
+    const queryClient = createQueryClient(database);
+    const today = toWorkingDate(services.clock.getNow(), settings.dayEndHour);
+    await queryClient.prefetchQuery(
+      createHomeOverviewQuery(database, toCalendarMonth(today), today),
+    );
+    return { ok: true, settings, database, queryClient };
   } catch (error) {
     const [settingsResult] = await Promise.allSettled([settingsPromise, fontsPromise]);
     return {

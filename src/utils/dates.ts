@@ -28,6 +28,12 @@ export function toCalendarDate(instant: Date): CalendarDate {
   return `${year}-${month}-${day}`;
 }
 
+/** Returns the date of `instant`, or the previous date until `dayEndHour`. */
+export function toWorkingDate(instant: Date, dayEndHour: number): CalendarDate {
+  const date = toCalendarDate(instant);
+  return instant.getHours() < dayEndHour ? addCalendarDays(date, -1) : date;
+}
+
 /** `hour` defaults to noon, which no daylight saving transition skips. */
 export function toLocalInstant(date: CalendarDate, hour = 12): Date {
   return new Date(`${date}T${String(hour).padStart(2, '0')}:00:00`);

@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLayout } from '@/hooks/use-layout';
@@ -34,7 +35,7 @@ export function FormScreen({
   const { hideToast } = useFeedback();
 
   // A toast from the previous screen would read as the result of this form.
-  useEffect(() => hideToast(), [hideToast]);
+  useFocusEffect(hideToast);
 
   // With large text, two buttons in the footer would leave no room above the keyboard.
   const secondaryButton = secondaryAction && (

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
 
 import { AmountField } from '@/components/form/AmountField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -45,6 +46,7 @@ export function EntryForm({
       vehicleId: findDefaultVehicle(defaultLookup, vehicles)?.id,
     },
   );
+  const { control, setFocus, setValue } = form;
   const saveEntry = useSaveEntry(kind, entry);
   const actions = useRecordFormActions(form, {
     record: entry,
@@ -53,10 +55,13 @@ export function EntryForm({
   });
   const [isVehicleChosen, setIsVehicleChosen] = useState(entry !== null);
 
+  // A preloaded form mounts hidden, when its input cannot take the focus.
+  useFocusEffect(useCallback(() => setFocus('amountCents'), [setFocus]));
+
   function handleLookupSelect(lookupId: string): void {
     if (isVehicleChosen) return;
     const lookup = lookups.find(({ id }) => id === lookupId);
-    form.setValue('vehicleId', findDefaultVehicle(lookup, vehicles)?.id ?? '');
+    setValue('vehicleId', findDefaultVehicle(lookup, vehicles)?.id ?? '');
   }
 
   function handleSaveAndAddAnother(): void {
@@ -64,10 +69,10 @@ export function EntryForm({
       // Clearing before the write keeps the digits that the driver types during it.
       const typedValues = form.getValues();
       form.reset({ ...typedValues, amountCents: '', note: '' }, { keepFieldsRef: true });
-      form.setFocus('amountCents');
+      setFocus('amountCents');
       await saveEntry(values).catch((error: unknown) => {
-        form.setValue('amountCents', typedValues.amountCents, { shouldDirty: true });
-        form.setValue('note', typedValues.note);
+        setValue('amountCents', typedValues.amountCents, { shouldDirty: true });
+        setValue('note', typedValues.note);
         throw error;
       });
     });
@@ -81,20 +86,20 @@ export function EntryForm({
         entry ? null : { label: entries.saveAndAddAnother, onPress: handleSaveAndAddAnother }
       }
     >
-      <AmountField control={form.control} name="amountCents" label={common.amount} autoFocus />
+      <AmountField control={control} name="amountCents" label={common.amount} autoFocus />
       <LookupField
-        control={form.control}
+        control={control}
         name="lookupId"
         kind={LOOKUP_KINDS[kind]}
         lookups={lookups}
         onSelect={handleLookupSelect}
       />
-      <RecentDateField control={form.control} name="date" label={common.date} />
+      <RecentDateField control={control} name="date" label={common.date} />
       <Columns>
-        <TextField control={form.control} name="note" label={common.note} isCompact />
+        <TextField control={control} name="note" label={common.note} isCompact />
         {vehicles.length > 0 && (
           <VehicleField
-            control={form.control}
+            control={control}
             name="vehicleId"
             vehicles={vehicles}
             onSelect={() => setIsVehicleChosen(true)}

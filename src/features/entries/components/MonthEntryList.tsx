@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,22 +8,25 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollArea } from '@/components/ui/ScrollArea';
 import { useMessages } from '@/i18n/LocaleProvider';
-import { useSelectedMonth } from '@/providers/SelectedMonthProvider';
 import { useToday } from '@/providers/TodayProvider';
 import { SPACING } from '@/theme/dimensions';
 import { getEarlierDate, getMonthRange } from '@/utils/dates';
 
 import { DailyEarningsChart } from './DailyEarningsChart';
 import { EntryList } from './EntryList';
-import { useMonthEntries } from '../hooks/use-month-entries';
+import type { MonthEntries } from '../hooks/use-month-entries';
 import type { EntryFilter } from '../schema';
 import { buildEntryListItems } from '../utils/entry-list-items';
 
-export function MonthEntryList({ filter }: { filter: EntryFilter }): ReactNode {
+interface Props {
+  query: UseQueryResult<MonthEntries>;
+  filter: EntryFilter;
+}
+
+export function MonthEntryList({ query, filter }: Props): ReactNode {
   const navigation = useNavigation();
   const messages = useMessages().entries;
   const today = useToday();
-  const query = useMonthEntries(useSelectedMonth().month);
 
   if (!query.isSuccess) {
     return (

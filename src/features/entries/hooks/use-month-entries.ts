@@ -9,7 +9,7 @@ import { listDailyTotals, listEntries } from '../repository';
 import type { EntryDetails } from '../schema';
 import type { DailyTotals } from '../utils/totals';
 
-interface MonthEntries {
+export interface MonthEntries {
   month: CalendarMonth;
   entries: EntryDetails[];
   days: DailyTotals[];

@@ -5,13 +5,12 @@ import { ListCard } from '@/components/ui/ListCard';
 import { NextReminderRow } from '@/features/vehicles/components/NextReminderRow';
 import { NoRemindersRow } from '@/features/vehicles/components/NoRemindersRow';
 import type { ReminderDetails } from '@/features/vehicles/schema';
+import { sortByUrgency } from '@/features/vehicles/utils/reminder-urgency';
+import { useClockDate } from '@/providers/TodayProvider';
 
-export function NextReminderCard({
-  reminder,
-}: {
-  reminder: ReminderDetails | undefined;
-}): ReactNode {
+export function NextReminderCard({ reminders }: { reminders: ReminderDetails[] }): ReactNode {
   const navigation = useNavigation();
+  const [reminder] = sortByUrgency(reminders, useClockDate());
 
   return (
     <ListCard testID="next-reminder">
