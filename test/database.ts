@@ -23,6 +23,12 @@ export function dumpDatabase(connection) {
   return Object.fromEntries(TABLE_NAMES.map((table) => [table, listRows(connection, table)]));
 }
 
+export function listIndexes(connection) {
+  return connection.selectRows(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' ORDER BY name",
+  );
+}
+
 export function listRows(connection, table) {
   return connection.selectRows(`SELECT * FROM ${table} ORDER BY rowid`);
 }

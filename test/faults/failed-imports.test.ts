@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBackupJson, importBackupFile, pickBackupFile } from '@test/backup-files';
 import { buildEarning, buildReminder, buildVehicle } from '@test/builders';
-import { dumpDatabase } from '@test/database';
+import { dumpDatabase, listIndexes } from '@test/database';
 import { pressButton } from '@test/interactions';
 import { openSettings } from '@test/settings-screen';
 
@@ -15,6 +15,7 @@ const records = {
 function captureState({ connection, storage, notifier, files }) {
   return {
     data: dumpDatabase(connection),
+    indexes: listIndexes(connection),
     settings: [...storage.values],
     notifications: [...notifier.scheduled],
     documents: [...files.documents],

@@ -1,4 +1,5 @@
 import { getSingleRow } from '@/database/get-single-row';
+import { runWithoutIndexes } from '@/database/run-without-indexes';
 import type { SqlConnection } from '@/services/sql-connection';
 import { sumBy } from '@/utils/numbers';
 import { normalizeText } from '@/utils/text';
@@ -52,10 +53,12 @@ export async function replaceAllRecords(
   onProgress?: ProgressListener,
 ): Promise<void> {
   onProgress?.(0);
-  for (const table of [...TABLE_NAMES].reverse()) {
-    await connection.execAsync(`DELETE FROM ${table}`);
-  }
-  await insertRecords(connection, records, onProgress);
+  await runWithoutIndexes(connection, async () => {
+    for (const table of [...TABLE_NAMES].reverse()) {
+      await connection.execAsync(`DELETE FROM ${table}`);
+    }
+    await insertRecords(connection, records, onProgress);
+  });
 }
 
 export async function insertRecords(
