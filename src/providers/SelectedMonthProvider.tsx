@@ -5,29 +5,36 @@ import { toCalendarMonth, type CalendarMonth } from '@/utils/dates';
 import { useToday } from './TodayProvider';
 import { useRequiredContext } from './use-required-context';
 
-interface SelectedMonth {
-  month: CalendarMonth;
-  currentMonth: CalendarMonth;
-  selectMonth: (month: CalendarMonth) => void;
-}
+type SelectMonth = (month: CalendarMonth) => void;
 
-const SelectedMonthContext = createContext<SelectedMonth | null>(null);
+const SelectedMonthContext = createContext<CalendarMonth | null>(null);
+const SelectMonthContext = createContext<SelectMonth | null>(null);
 
 /** Holds the month that Home and Entries share. */
 export function SelectedMonthProvider({ children }: PropsWithChildren): ReactNode {
-  const currentMonth = toCalendarMonth(useToday());
+  const currentMonth = useCurrentMonth();
   // Null follows currentMonth, so the selection advances when a new month starts.
   const [pastMonth, setPastMonth] = useState<CalendarMonth | null>(null);
 
-  const value: SelectedMonth = {
-    month: pastMonth ?? currentMonth,
-    currentMonth,
-    selectMonth: (month) => setPastMonth(month < currentMonth ? month : null),
-  };
+  function selectMonth(month: CalendarMonth): void {
+    setPastMonth(month < currentMonth ? month : null);
+  }
 
-  return <SelectedMonthContext value={value}>{children}</SelectedMonthContext>;
+  return (
+    <SelectMonthContext value={selectMonth}>
+      <SelectedMonthContext value={pastMonth ?? currentMonth}>{children}</SelectedMonthContext>
+    </SelectMonthContext>
+  );
 }
 
-export function useSelectedMonth(): SelectedMonth {
+export function useCurrentMonth(): CalendarMonth {
+  return toCalendarMonth(useToday());
+}
+
+export function useSelectedMonth(): CalendarMonth {
   return useRequiredContext(SelectedMonthContext, 'SelectedMonthContext');
+}
+
+export function useSelectMonth(): SelectMonth {
+  return useRequiredContext(SelectMonthContext, 'SelectMonthContext');
 }

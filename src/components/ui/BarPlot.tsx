@@ -40,7 +40,7 @@ export function BarPlot({ bars, selectedDate, width, height }: Props): ReactNode
   }
 
   return (
-    <View style={[styles.plot, { height, paddingLeft: gap / 2 }]}>
+    <View testID="bar-plot" style={[styles.plot, { height, paddingLeft: gap / 2 }]}>
       <BarChart
         data={bars.map((bar) => ({
           value: Math.max((bar.amountCents / maxCents) * height, MIN_BAR_HEIGHT),

@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { PeriodStepper } from '@/components/ui/PeriodStepper';
 import { useLayout } from '@/hooks/use-layout';
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
-import { useSelectedMonth } from '@/providers/SelectedMonthProvider';
+import {
+  useCurrentMonth,
+  useSelectedMonth,
+  useSelectMonth,
+} from '@/providers/SelectedMonthProvider';
 import { getMonthRange, getYear, shiftMonth } from '@/utils/dates';
 import { capitalizeText } from '@/utils/text';
 
@@ -14,7 +18,9 @@ export function MonthStepper(): ReactNode {
   const { entries } = useMessages();
   const { formatDate } = useFormatters();
   const isAbbreviated = useLayout().contentWidth < MIN_WIDTH_FOR_FULL_NAME;
-  const { month, currentMonth, selectMonth } = useSelectedMonth();
+  const month = useSelectedMonth();
+  const currentMonth = useCurrentMonth();
+  const selectMonth = useSelectMonth();
 
   const { startDate } = getMonthRange(month);
   const monthName = capitalizeText(formatDate(startDate, isAbbreviated ? 'shortMonth' : 'month'));

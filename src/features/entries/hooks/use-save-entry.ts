@@ -1,7 +1,7 @@
 import { useFormatters, useMessages } from '@/i18n/LocaleProvider';
 import { useDatabase } from '@/providers/DatabaseProvider';
 import { useFeedback } from '@/providers/FeedbackProvider';
-import { useSelectedMonth } from '@/providers/SelectedMonthProvider';
+import { useCurrentMonth, useSelectMonth } from '@/providers/SelectedMonthProvider';
 import { useServices } from '@/providers/services-context';
 import { toCalendarMonth } from '@/utils/dates';
 
@@ -18,7 +18,8 @@ export function useSaveEntry(
   const { clock, generateId } = useServices();
   const { saved, savedOn } = useMessages().entries[kind];
   const { formatDate } = useFormatters();
-  const { month, currentMonth, selectMonth } = useSelectedMonth();
+  const currentMonth = useCurrentMonth();
+  const selectMonth = useSelectMonth();
   const { showToast } = useFeedback();
 
   return async (values) => {
@@ -37,10 +38,7 @@ export function useSaveEntry(
     // Staying on a past month would make the save look as if it had failed.
     if (isInCurrentMonth) selectMonth(currentMonth);
     showToast({
-      message:
-        isInCurrentMonth && month === currentMonth
-          ? saved
-          : savedOn(formatDate(values.date, 'dayMonthYear')),
+      message: isInCurrentMonth ? saved : savedOn(formatDate(values.date, 'dayMonthYear')),
     });
   };
 }

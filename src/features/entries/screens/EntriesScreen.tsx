@@ -20,7 +20,7 @@ import { ENTRY_FILTERS, type EntryFilter } from '../schema';
 export function EntriesScreen(): ReactNode {
   const { common, entries } = useMessages();
   const isPreloaded = useIsPreloaded();
-  const monthQuery = useMonthEntries(useSelectedMonth().month);
+  const monthQuery = useMonthEntries(useSelectedMonth());
   const [filter, setFilter] = useState<EntryFilter>('all');
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;

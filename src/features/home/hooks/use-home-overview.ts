@@ -7,5 +7,5 @@ import { useToday } from '@/providers/TodayProvider';
 import { createHomeOverviewQuery, type HomeOverview } from '../home-overview-query';
 
 export function useHomeOverview(): UseQueryResult<HomeOverview> {
-  return useQuery(createHomeOverviewQuery(useDatabase(), useSelectedMonth().month, useToday()));
+  return useQuery(createHomeOverviewQuery(useDatabase(), useSelectedMonth(), useToday()));
 }
