@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/services/sql-connection';
 import { createEventEmitter, type Unsubscribe } from '@/utils/event-emitter';
-import { createTaskQueue } from '@/utils/task-queue';
+import { createTaskQueue, type IsLowPriority } from '@/utils/task-queue';
 
 import { getSingleRow } from './get-single-row';
 import { migrateDatabase } from './migrate-database';
@@ -13,7 +13,7 @@ const MAX_CACHE_KIB = 32_768;
 export type DatabaseTask<Result> = (connection: SqlConnection) => Promise<Result>;
 
 export interface Database {
-  runQuery<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  runQuery<Result>(task: DatabaseTask<Result>, isLowPriority?: IsLowPriority): Promise<Result>;
   /** Commits, and emits a change event if a row changed. On failure, rolls back and rejects. */
   runTransaction<Result>(task: DatabaseTask<Result>): Promise<Result>;
   subscribeToChanges(listener: () => void): Unsubscribe;
@@ -34,7 +34,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   let previousChangeCount = await countChangedRows(connection);
 
   return {
-    runQuery: (task) => enqueueTask(() => task(connection)),
+    runQuery: (task, isLowPriority) => enqueueTask(() => task(connection), isLowPriority),
     runTransaction: (task) =>
       enqueueTask(async () => {
         const { result, changeCount } = await runInTransaction(connection, async () => ({

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   useQuery,
@@ -16,9 +17,11 @@ export function useDatabaseQuery<Data>(
   task: DatabaseTask<Data>,
 ): UseQueryResult<Data> {
   const database = useDatabase();
+  const navigation = useNavigation();
   return useQuery({
     queryKey,
-    queryFn: () => database.runQuery(task),
+    // Every mounted screen reads again after a commit, and the one that is showing goes first.
+    queryFn: () => database.runQuery(task, () => !navigation.isFocused()),
     placeholderData: keepPreviousData,
   });
 }
