@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { startTransition, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import type { TabParamList } from '@/config/routes';
 import { useActiveColorScheme, useColors } from '@/theme/ThemeProvider';
@@ -26,7 +26,7 @@ export function AppNavigator(): ReactNode {
     <NavigationContainer
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={() => startTransition(() => setIsReady(true))}
+      onReady={() => setIsReady(true)}
     >
       <Tab.Navigator
         tabBar={(props) => <TabBar {...props} />}

@@ -56,6 +56,17 @@ describe('a link while the app is running', () => {
     expect(device.listRows('earnings')).toMatchObject([{ date: '2027-01-24' }]);
   });
 
+  it('shows the toast of its save on a form that is already open', async () => {
+    const { links } = await renderApp();
+    await pressButton('+ Earning');
+
+    await runAndFlush(() => links.emitUrl('netlane://add-expense'));
+    await fillField('Amount', '5');
+    await pressButton('Save');
+
+    expect(screen.getByRole('status')).toHaveTextContent('Expense saved');
+  });
+
   it('keeps the input of a form that is already open', async () => {
     const { links } = await renderApp();
     await pressButton('+ Earning');

@@ -1,20 +1,27 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
+import { HasCrashedContext } from '@/providers/has-crashed-context';
+
 import { FailureScreen } from './FailureScreen';
 
 interface State {
-  hasError: boolean;
+  status: 'running' | 'failed' | 'retried';
 }
 
 export class ErrorBoundary extends Component<PropsWithChildren, State> {
-  state: State = { hasError: false };
+  state: State = { status: 'running' };
 
   static getDerivedStateFromError(): State {
-    return { hasError: true };
+    return { status: 'failed' };
   }
 
   render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return <FailureScreen failure="crash" onRetry={() => this.setState({ hasError: false })} />;
+    const { status } = this.state;
+    if (status === 'failed') {
+      return <FailureScreen failure="crash" onRetry={() => this.setState({ status: 'retried' })} />;
+    }
+    return (
+      <HasCrashedContext value={status === 'retried'}>{this.props.children}</HasCrashedContext>
+    );
   }
 }

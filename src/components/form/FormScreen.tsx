@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLayout } from '@/hooks/use-layout';
+import { useOpeningEffect } from '@/hooks/use-opening-effect';
 import { useMessages } from '@/i18n/LocaleProvider';
 import { useFeedback } from '@/providers/FeedbackProvider';
 
@@ -35,7 +35,7 @@ export function FormScreen({
   const { hideToast } = useFeedback();
 
   // A toast from the previous screen would read as the result of this form.
-  useFocusEffect(hideToast);
+  useOpeningEffect(hideToast);
 
   // With large text, two buttons in the footer would leave no room above the keyboard.
   const secondaryButton = secondaryAction && (

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { AmountField } from '@/components/form/AmountField';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -8,6 +7,7 @@ import { TextField } from '@/components/form/TextField';
 import { Columns } from '@/components/ui/Columns';
 import { LookupField } from '@/features/lookups/components/LookupField';
 import { VehicleField } from '@/features/vehicles/components/VehicleField';
+import { useOpeningEffect } from '@/hooks/use-opening-effect';
 import { useRecordFormActions } from '@/hooks/use-record-form-actions';
 import { useMessages } from '@/i18n/LocaleProvider';
 import type { CalendarDate } from '@/utils/dates';
@@ -55,8 +55,9 @@ export function EntryForm({
   });
   const [isVehicleChosen, setIsVehicleChosen] = useState(entry !== null);
 
-  // A preloaded form mounts hidden, when its input cannot take the focus.
-  useFocusEffect(useCallback(() => setFocus('amountCents'), [setFocus]));
+  // A preloaded form mounts hidden, so it takes the focus here. autoFocus covers a native view that
+  // is attached to the window after this call.
+  useOpeningEffect(() => setFocus('amountCents'));
 
   function handleLookupSelect(lookupId: string): void {
     if (isVehicleChosen) return;

@@ -87,6 +87,17 @@ describe('a new entry', () => {
     expect(screen.getByTestId('net-total')).toHaveTextContent('$25.00');
   });
 
+  it("names no date in the toast for today's entry, saved from a past month", async () => {
+    await renderApp({ records: {} });
+    await pressButton('Previous month');
+
+    await pressButton('+ Expense');
+    await fillField('Amount', '5');
+    await pressButton('Save');
+
+    expect(screen.getByRole('status')).toHaveTextContent('Expense saved');
+  });
+
   it('keeps the amount when Save and add another fails', async () => {
     const { connection } = await openNewEarning();
     connection.failNextStatement(/COMMIT/);

@@ -22,7 +22,7 @@ export function EntryFormScreen({ route }: ScreenProps<'EntryForm'>): ReactNode 
 
   // The form reads its initial values once, so a preloaded one remounts when their sources change.
   const isPreloaded = useIsPreloaded();
-  const latestDefaultsKey = JSON.stringify([optionsQuery.data, useToday()]);
+  const latestDefaultsKey = JSON.stringify([optionsQuery.data?.[kind], useToday()]);
   const [defaultsKey, setDefaultsKey] = useState(latestDefaultsKey);
   if (isPreloaded && defaultsKey !== latestDefaultsKey) setDefaultsKey(latestDefaultsKey);
 

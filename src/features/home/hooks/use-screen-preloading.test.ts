@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildBackupJson, importBackupFile } from '@test/backup-files';
 import { buildEarning, buildPlatform } from '@test/builders';
 import {
   advanceTime,
@@ -85,6 +86,21 @@ describe('the preloaded form', () => {
 
     expect(screen.getByRole('radio', { name: 'Lyft' })).toBeChecked();
   });
+
+  it('saves to an imported platform after an import', async () => {
+    const device = await openSettings();
+    const backupJson = buildBackupJson((backup) => {
+      backup.platforms = [buildPlatform({ id: 'imported', name: 'Rappi' })];
+      backup.earnings = [];
+      backup.settings.locale = 'en-US';
+    });
+    await importBackupFile(device, backupJson);
+    await openTab('Home');
+
+    await addEarning('25');
+
+    expect(device.listRows('earnings')).toMatchObject([{ platformId: 'imported' }]);
+  });
 });
 
 describe('the preloaded Entries tab', () => {
@@ -94,6 +110,18 @@ describe('the preloaded Entries tab', () => {
     await waitForPreloading();
 
     expect(screen.getByTestId('entry-row', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  it('does not crash Home again after Retry', async () => {
+    // React logs every error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    await renderApp({ records: { earnings: [buildEarning({ date: '2027-01-1x' })] } });
+    await waitForPreloading();
+
+    await pressButton('Retry');
+    await waitForPreloading();
+
+    expect(screen.getByTestId('net-total')).toBeVisible();
   });
 
   it('lists an entry that was saved meanwhile', async () => {

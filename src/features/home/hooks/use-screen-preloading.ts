@@ -1,30 +1,30 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 
-// Longer than the animation of a screen that closes onto Home.
-const RETURN_DELAY_MS = 400;
-// The form and Home's chart render first.
-const ENTRIES_DELAY_MS = 1_500;
+import { HasCrashedContext } from '@/providers/has-crashed-context';
 
-/** Mounts the two screens that drivers open most from Home, so that a tap only reveals them. */
+// Leaves time for Home's chart to render, and for the animation of a screen that closes onto Home.
+const IDLE_DELAY_MS = 1_500;
+
+/** While Home is showing, renders the earning form and the Entries tab ahead of their taps. */
 export function useScreenPreloading(): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const formDelayMsRef = useRef(0);
-
-  // One route only: opening the second of two would reorder the native stack, which breaks it.
-  useEffect(() => {
-    if (!isFocused) return;
-    const timeoutId = setTimeout(
-      () => navigation.preload('EntryForm', { kind: 'earning' }),
-      formDelayMsRef.current,
-    );
-    formDelayMsRef.current = RETURN_DELAY_MS;
-    return () => clearTimeout(timeoutId);
-  }, [navigation, isFocused]);
+  // A preloaded screen that throws would crash every Retry too, and put Export out of reach.
+  const hasCrashed = use(HasCrashedContext);
+  const isLaunchRef = useRef(true);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => navigation.preload('EntriesTab'), ENTRIES_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [navigation]);
+    if (!isFocused || hasCrashed) return;
+    const formDelayMs = isLaunchRef.current ? 0 : IDLE_DELAY_MS;
+    isLaunchRef.current = false;
+
+    // A stack can hold only one preloaded route. Opening the second of two would move it, and
+    // react-native-screens treats a moved screen as removed.
+    const timeoutIds = [
+      setTimeout(() => navigation.preload('EntryForm', { kind: 'earning' }), formDelayMs),
+      setTimeout(() => navigation.preload('EntriesTab'), IDLE_DELAY_MS),
+    ];
+    return () => timeoutIds.forEach((timeoutId) => clearTimeout(timeoutId));
+  }, [navigation, isFocused, hasCrashed]);
 }
