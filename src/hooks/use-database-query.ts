@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContext } from '@react-navigation/native';
 import {
   keepPreviousData,
   useQuery,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useId } from 'react';
+import { use, useId } from 'react';
 
 import type { DatabaseTask } from '@/database/database';
 import { useDatabase } from '@/providers/DatabaseProvider';
@@ -17,11 +17,12 @@ export function useDatabaseQuery<Data>(
   task: DatabaseTask<Data>,
 ): UseQueryResult<Data> {
   const database = useDatabase();
-  const navigation = useNavigation();
+  // Undefined outside a screen.
+  const navigation = use(NavigationContext);
   return useQuery({
     queryKey,
     // Every mounted screen reads again after a commit, and the one that is showing goes first.
-    queryFn: () => database.runQuery(task, () => !navigation.isFocused()),
+    queryFn: () => database.runQuery(task, () => !navigation?.isFocused()),
     placeholderData: keepPreviousData,
   });
 }

@@ -2,7 +2,7 @@ import { ICON_FONT_ASSETS } from '@/components/ui/Icon';
 import type { Settings } from '@/config/settings';
 import { openDatabase } from '@/database/database';
 import { NewerDatabaseError } from '@/database/migrate-database';
-import { createHomeOverviewQuery } from '@/features/home/home-overview-query';
+import { prefetchHomeOverview } from '@/features/home/home-overview-query';
 import { seedCategories } from '@/features/lookups/seed-categories';
 import { getMessages } from '@/i18n/catalogs';
 import { createQueryClient } from '@/providers/create-query-client';
@@ -10,7 +10,7 @@ import type { DataSources } from '@/providers/DatabaseProvider';
 import { createDefaultSettings, loadSettings } from '@/providers/settings-storage';
 import type { AppServices } from '@/services/app-services';
 import { FONT_ASSETS } from '@/theme/typography';
-import { toCalendarMonth, toWorkingDate } from '@/utils/dates';
+import { toWorkingDate } from '@/utils/dates';
 import { runBestEffort } from '@/utils/run-best-effort';
 
 export type StartupResult = { settings: Settings } & (
@@ -37,9 +37,7 @@ export async function startApp(services: AppServices): Promise<StartupResult> {
 
     const queryClient = createQueryClient(database);
     const today = toWorkingDate(services.clock.getNow(), settings.dayEndHour);
-    await queryClient.prefetchQuery(
-      createHomeOverviewQuery(database, toCalendarMonth(today), today),
-    );
+    await prefetchHomeOverview({ database, queryClient }, today);
     return { ok: true, settings, database, queryClient };
   } catch (error) {
     const [settingsResult] = await Promise.allSettled([settingsPromise, fontsPromise]);

@@ -1,15 +1,16 @@
-import { keepPreviousData, type UseQueryOptions } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 
-import type { Database } from '@/database/database';
 import { listDailyTotals } from '@/features/entries/repository';
 import { getEarningsOnDate, type DailyTotals } from '@/features/entries/utils/totals';
 import { listOpenReminders } from '@/features/vehicles/reminder-repository';
 import type { ReminderDetails } from '@/features/vehicles/schema';
 import { findWorkLog } from '@/features/work-logs/repository';
 import type { WorkLog } from '@/features/work-logs/schema';
+import type { DataSources } from '@/providers/DatabaseProvider';
 import type { SqlConnection } from '@/services/sql-connection';
 import {
   getMonthRange,
+  toCalendarMonth,
   type CalendarDate,
   type CalendarMonth,
   type DateRange,
@@ -23,7 +24,7 @@ export interface HomeOverview {
   reminders: ReminderDetails[];
 }
 
-async function readHomeOverview(
+export async function readHomeOverview(
   connection: SqlConnection,
   month: CalendarMonth,
   today: CalendarDate,
@@ -39,17 +40,18 @@ async function readHomeOverview(
   return { range, days, todayEarningsCents, todayWorkLog, reminders };
 }
 
-/** Startup prefetches this query, so Home has its figures in its first render. */
-export function createHomeOverviewQuery(
-  database: Database,
-  month: CalendarMonth,
+export function getHomeOverviewKey(month: CalendarMonth, today: CalendarDate): QueryKey {
+  return ['homeOverview', month, today];
+}
+
+/** Lets Home show its figures in its first render. After a failure, Home reads them again. */
+export function prefetchHomeOverview(
+  { database, queryClient }: DataSources,
   today: CalendarDate,
-): UseQueryOptions<HomeOverview> {
-  return {
-    queryKey: ['homeOverview', month, today],
+): Promise<void> {
+  const month = toCalendarMonth(today);
+  return queryClient.prefetchQuery({
+    queryKey: getHomeOverviewKey(month, today),
     queryFn: () => database.runQuery((connection) => readHomeOverview(connection, month, today)),
-    placeholderData: keepPreviousData,
-    // Home reports a failed prefetch, and offers Retry.
-    retryOnMount: false,
-  };
+  });
 }

@@ -1,11 +1,15 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { useDatabase } from '@/providers/DatabaseProvider';
+import { useDatabaseQuery } from '@/hooks/use-database-query';
 import { useSelectedMonth } from '@/providers/SelectedMonthProvider';
 import { useToday } from '@/providers/TodayProvider';
 
-import { createHomeOverviewQuery, type HomeOverview } from '../home-overview-query';
+import { getHomeOverviewKey, readHomeOverview, type HomeOverview } from '../home-overview-query';
 
 export function useHomeOverview(): UseQueryResult<HomeOverview> {
-  return useQuery(createHomeOverviewQuery(useDatabase(), useSelectedMonth(), useToday()));
+  const month = useSelectedMonth();
+  const today = useToday();
+  return useDatabaseQuery(getHomeOverviewKey(month, today), (connection) =>
+    readHomeOverview(connection, month, today),
+  );
 }

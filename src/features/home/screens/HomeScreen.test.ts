@@ -120,14 +120,32 @@ describe('daily earnings chart', () => {
   });
 });
 
-it('loads the totals after Retry when a read fails', async () => {
-  const device = await createTestDevice({
-    records: { earnings: [buildEarning({ amountCents: 500 })] },
+describe('a failed read', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await createTestDevice({
+      records: { earnings: [buildEarning({ amountCents: 500 })] },
+    });
   });
-  device.connection.failNextStatement(/sum\(earningsCents\)/);
-  await launchApp(device);
 
-  await pressButton('Retry');
+  it('loads the totals when only the prefetch fails', async () => {
+    device.connection.failNextStatement(/sum\(earningsCents\)/);
 
-  expect(screen.getByTestId('net-total')).toHaveTextContent('$5.00');
+    await launchApp(device);
+
+    expect(screen.getByTestId('net-total')).toHaveTextContent('$5.00');
+  });
+
+  it('loads the totals after Retry', async () => {
+    const readSpy = jest
+      .spyOn(device.connection, 'getAllAsync')
+      .mockRejectedValue(new Error('Injected read failure'));
+    await launchApp(device);
+    readSpy.mockRestore();
+
+    await pressButton('Retry');
+
+    expect(screen.getByTestId('net-total')).toHaveTextContent('$5.00');
+  });
 });
