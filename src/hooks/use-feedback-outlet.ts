@@ -1,4 +1,4 @@
-import { useEffect, useId, useLayoutEffect } from 'react';
+import { useEffect, useId } from 'react';
 
 import {
   useFeedback,
@@ -21,8 +21,7 @@ export function useFeedbackOutlet(): FeedbackOutlet {
   const { registerOutlet } = useFeedback();
   const { toast, confirmation, activeOutletId } = useFeedbackState();
 
-  // A layout effect, so that a toast is part of its screen's first frame.
-  useLayoutEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
+  useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
 
   // A link or a notification can navigate away from an open dialog, which then counts as cancelled.
   const isActive = outletId === activeOutletId;

@@ -12,6 +12,8 @@ import { BarPlot, type AmountBar } from './BarPlot';
 import { Deferred } from './Deferred';
 import { Text } from './Text';
 
+const AXIS_GAP = 6;
+const AXIS_HEIGHT = 16;
 const AXIS_LABEL_WIDTH = 44;
 
 interface Props {
@@ -22,14 +24,24 @@ interface Props {
 }
 
 /** A bar chart as wide as a card's content. A tap shows the nearest bar's period and amount. */
-export function AmountChart({ title, bars: latestBars, dateStyle, height }: Props): ReactNode {
+export function AmountChart({ title, bars, dateStyle, height }: Props): ReactNode {
+  // A chart is the slowest part of a screen, so it mounts and updates after the figures around it.
+  const deferredBars = useDeferredValue(bars);
+  return (
+    <View style={{ height: height + AXIS_GAP + AXIS_HEIGHT }}>
+      <Deferred>
+        <ChartContent title={title} bars={deferredBars} dateStyle={dateStyle} height={height} />
+      </Deferred>
+    </View>
+  );
+}
+
+function ChartContent({ title, bars, dateStyle, height }: Props): ReactNode {
   const styles = useStyles();
   const { common } = useMessages();
   const { formatDate, formatMoney } = useFormatters();
   const { cardContentWidth: width } = useLayout();
   const [selectedDate, setSelectedDate] = useState<string>();
-  // The bars are the slowest part of a screen, so the figures around them render first.
-  const bars = useDeferredValue(latestBars);
 
   const slotWidth = width / bars.length;
   const selectedIndex = bars.findIndex((bar) => bar.date === selectedDate);
@@ -61,11 +73,7 @@ export function AmountChart({ title, bars: latestBars, dateStyle, height }: Prop
       onResponderRelease={handleTouch}
       style={styles.chart}
     >
-      <View style={{ height }}>
-        <Deferred>
-          <BarPlot bars={bars} selectedDate={selectedDate} width={width} height={height} />
-        </Deferred>
-      </View>
+      <BarPlot bars={bars} selectedDate={selectedDate} width={width} height={height} />
       <View style={styles.axis}>
         {bars.map(
           (bar, index) =>
@@ -97,7 +105,7 @@ export function AmountChart({ title, bars: latestBars, dateStyle, height }: Prop
 
 const useStyles = createStylesHook((colors) => ({
   chart: { pointerEvents: 'box-only' },
-  axis: { height: 16, marginTop: 6 },
+  axis: { height: AXIS_HEIGHT, marginTop: AXIS_GAP },
   axisLabel: { position: 'absolute', width: AXIS_LABEL_WIDTH, marginLeft: -AXIS_LABEL_WIDTH / 2 },
   tooltipTrack: { position: 'absolute', top: -SPACING.md, left: 0, right: 0, flexDirection: 'row' },
   tooltip: {
