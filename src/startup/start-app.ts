@@ -28,16 +28,12 @@ export async function startApp(services: AppServices): Promise<StartupResult> {
   );
 
   try {
-    const [settings, database] = await Promise.all([
-      settingsPromise,
-      databasePromise,
-      fontsPromise,
-    ]);
+    const [settings, database] = await Promise.all([settingsPromise, databasePromise]);
     await seedCategories(database, services, getMessages(settings.locale).lookups.seedNames);
 
     const queryClient = createQueryClient(database);
     const today = toWorkingDate(services.clock.getNow(), settings.dayEndHour);
-    await prefetchHomeOverview({ database, queryClient }, today);
+    await Promise.all([prefetchHomeOverview({ database, queryClient }, today), fontsPromise]);
     return { ok: true, settings, database, queryClient };
   } catch (error) {
     const [settingsResult] = await Promise.allSettled([settingsPromise, fontsPromise]);

@@ -22,7 +22,8 @@ export const portableServices: PortableServices = {
   openConnection: () => openDatabaseAsync('netlane.db', { useNewConnection: true }),
   storage: AsyncStorage,
   clock: { getNow: () => new Date() },
-  generateId: randomUUID,
+  // The arrow function defers loading expo-crypto until the first record is created.
+  generateId: () => randomUUID(),
   getDeviceLocale: () => getLocales()[0],
   subscribeToForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
