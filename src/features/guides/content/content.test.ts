@@ -1,11 +1,12 @@
 import { GUIDE_IDS } from '@/config/guide-ids';
+import { LANGUAGES } from '@/i18n/catalogs';
 
-import { GUIDES } from '../hooks/use-guides';
+import { getGuides } from './guide-catalogs';
 
-describe.each(Object.keys(GUIDES))('in the language %s', (language) => {
+describe.each(LANGUAGES)('in the language %s', (language) => {
   it.each(GUIDE_IDS)('%s has 400 to 700 words', (guideId) => {
-    const words = GUIDES[language][guideId].body
-      .split(/\s+/)
+    const words = getGuides(language)
+      [guideId].body.split(/\s+/)
       .filter((token) => /[\p{L}\d]/u.test(token));
 
     expect(words.length).toBeGreaterThanOrEqual(400);
@@ -13,6 +14,6 @@ describe.each(Object.keys(GUIDES))('in the language %s', (language) => {
   });
 
   it.each(GUIDE_IDS)('%s uses no Markdown element that lacks a theme', (guideId) => {
-    expect(GUIDES[language][guideId].body).not.toMatch(/\]\(|`|\||^---|^# /m);
+    expect(getGuides(language)[guideId].body).not.toMatch(/\]\(|`|\||^---|^# /m);
   });
 });
