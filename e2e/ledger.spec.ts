@@ -26,12 +26,27 @@ test('updates the net when an entry is edited', async ({ app, page }) => {
   await expect(page.getByTestId('net-total')).toHaveText('−$150.00');
 });
 
-test('focuses the amount when the preloaded form opens', async ({ app, page }) => {
-  await expect(page.getByLabel('Amount')).toBeAttached();
+for (const shortcut of ['+ Earning', '+ Expense']) {
+  test(`focuses the amount when ${shortcut} opens its preloaded form`, async ({ app, page }) => {
+    await expect(page.getByLabel('Amount')).toHaveCount(2);
 
-  await app.pressButton('+ Earning');
+    await app.pressButton(shortcut);
 
-  await expect(page.getByLabel('Amount')).toBeFocused();
+    await expect(page.getByLabel('Amount')).toBeFocused();
+  });
+}
+
+test('closes a sheet whose header is dragged down', async ({ app, page }) => {
+  await app.pressButton('Set a goal');
+  const header = app.getControl('heading', 'Daily goal');
+  const { x, y } = await header.boundingBox();
+
+  await header.hover();
+  await page.mouse.down();
+  await page.mouse.move(x, y + 150, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(header).toBeHidden();
 });
 
 test('clears an inline error once the amount is corrected', async ({ app, page }) => {

@@ -27,9 +27,10 @@ export const expenseSchema = entrySchema.extend({
   recurringExpenseId: createOptionalSchema(idSchema),
 });
 
-export type EntryKind = 'earning' | 'expense';
+export const ENTRY_KINDS = ['earning', 'expense'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
 
-export const ENTRY_FILTERS = ['all', 'earning', 'expense'] as const;
+export const ENTRY_FILTERS = ['all', ...ENTRY_KINDS] as const;
 export type EntryFilter = (typeof ENTRY_FILTERS)[number];
 
 export const LOOKUP_KINDS: Record<EntryKind, LookupKind> = {

@@ -76,28 +76,6 @@ describe('a new entry', () => {
     expect(screen.getByRole('status')).toHaveTextContent('Earning saved');
   });
 
-  it('returns Home from a past month to the month of the entry', async () => {
-    await renderApp({ records: {} });
-    await pressButton('Previous month');
-
-    await pressButton('+ Earning');
-    await fillField('Amount', '25');
-    await pressButton('Save');
-
-    expect(screen.getByTestId('net-total')).toHaveTextContent('$25.00');
-  });
-
-  it("names no date in the toast for today's entry, saved from a past month", async () => {
-    await renderApp({ records: {} });
-    await pressButton('Previous month');
-
-    await pressButton('+ Expense');
-    await fillField('Amount', '5');
-    await pressButton('Save');
-
-    expect(screen.getByRole('status')).toHaveTextContent('Expense saved');
-  });
-
   it('keeps the amount when Save and add another fails', async () => {
     const { connection } = await openNewEarning();
     connection.failNextStatement(/COMMIT/);
@@ -127,6 +105,24 @@ describe('a new entry', () => {
     await pressButton('Save');
 
     expect(device.listRows('earnings')).toMatchObject([{ note: "'); DROP TABLE earnings; --" }]);
+  });
+});
+
+describe("today's entry, saved while Home shows a past month", () => {
+  beforeEach(async () => {
+    await renderApp({ records: {} });
+    await pressButton('Previous month');
+    await pressButton('+ Earning');
+    await fillField('Amount', '25');
+    await pressButton('Save');
+  });
+
+  it('returns Home to the current month', () => {
+    expect(screen.getByTestId('net-total')).toHaveTextContent('$25.00');
+  });
+
+  it('names no date in the toast', () => {
+    expect(screen.getByRole('status')).toHaveTextContent('Earning saved');
   });
 });
 

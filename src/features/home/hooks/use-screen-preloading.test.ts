@@ -25,10 +25,28 @@ async function addEarning(amount) {
 }
 
 describe('the preloaded form', () => {
-  it('is mounted but hidden on Home', async () => {
+  it.each(['New earning', 'New expense'])('has "%s" mounted but hidden on Home', async (title) => {
     await renderApp({ records: {} });
 
-    expect(screen.getByLabelText('Amount', { includeHiddenElements: true })).not.toBeVisible();
+    expect(screen.getByText(title, { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  it('unmounts the other kind when it opens', async () => {
+    await renderApp({ records: {} });
+
+    await pressButton('+ Expense');
+
+    expect(screen.queryByText('New earning', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('asks before discarding the input of an expense', async () => {
+    await renderApp({ records: {} });
+    await pressButton('+ Expense');
+    await fillField('Amount', '5');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeVisible();
   });
 
   it('is empty again after a save', async () => {

@@ -6,7 +6,7 @@ import { HasCrashedContext } from '@/providers/has-crashed-context';
 // Leaves time for Home's chart to render, and for the animation of a screen that closes onto Home.
 const IDLE_DELAY_MS = 1_500;
 
-/** Renders the earning form and the Entries tab ahead of their taps. */
+/** Renders the entry form and the Entries tab ahead of their taps. */
 export function useScreenPreloading(): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
