@@ -21,7 +21,7 @@ export function useDatabaseQuery<Data>(
   const navigation = use(NavigationContext);
   return useQuery({
     queryKey,
-    // Every mounted screen reads again after a commit, and the one that is showing goes first.
+    // Every mounted query refetches after a commit, and the focused screen's have priority.
     queryFn: () => database.runQuery(task, () => !navigation?.isFocused()),
     placeholderData: keepPreviousData,
   });

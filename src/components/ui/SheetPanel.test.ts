@@ -34,7 +34,7 @@ it.each([
   expect(screen.getByRole('button', { name: 'Close' })).toBeVisible();
 });
 
-it('keeps unsaved input when the driver answers a drag with Keep editing', async () => {
+it('keeps unsaved input after a long drag and Keep editing', async () => {
   await fillField('Amount', '220');
 
   await dragHeader({ translationY: 120 });

@@ -11,9 +11,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 // A shorter movement is still a tap on the close button.
-const MIN_DRAG_DISTANCE = 10;
-const CLOSE_DISTANCE = 80;
-const CLOSE_VELOCITY_PER_SECOND = 800;
+const MIN_DRAG_DISTANCE_PX = 10;
+const CLOSE_DISTANCE_PX = 80;
+const CLOSE_VELOCITY_PX_PER_SECOND = 800;
 
 interface Props {
   title: string;
@@ -31,12 +31,13 @@ export function SheetPanel({ title, onClose, children }: Props): ReactNode {
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
     .runOnJS(true)
-    .activeOffsetY(MIN_DRAG_DISTANCE)
+    .activeOffsetY(MIN_DRAG_DISTANCE_PX)
     .onUpdate(({ translationY }) => setTranslateY(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }, isCompleted) => {
       // The sheet stays open when onClose asks about unsaved input.
       setTranslateY(0);
-      const isClosing = translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY_PER_SECOND;
+      const isClosing =
+        translationY > CLOSE_DISTANCE_PX || velocityY > CLOSE_VELOCITY_PX_PER_SECOND;
       if (isCompleted && isClosing) onClose();
     });
 

@@ -5,9 +5,8 @@ import { getGuides } from './guide-catalogs';
 
 describe.each(LANGUAGES)('in the language %s', (language) => {
   it.each(GUIDE_IDS)('%s has 400 to 700 words', (guideId) => {
-    const words = getGuides(language)
-      [guideId].body.split(/\s+/)
-      .filter((token) => /[\p{L}\d]/u.test(token));
+    const { body } = getGuides(language)[guideId];
+    const words = body.split(/\s+/).filter((token) => /[\p{L}\d]/u.test(token));
 
     expect(words.length).toBeGreaterThanOrEqual(400);
     expect(words.length).toBeLessThanOrEqual(700);

@@ -10,7 +10,7 @@ const IDLE_DELAY_MS = 1_500;
 export function useScreenPreloading(): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  // A preloaded screen that throws would crash every Retry too, and put Export out of reach.
+  // A preloaded screen that throws would throw again after each Retry, making Export unreachable.
   const hasCrashed = use(HasCrashedContext);
   const isLaunchRef = useRef(true);
 
